@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { excludedPathPatterns } = require('./scripts/metroExclusions');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...excludedPathPatterns,
+];
+
+module.exports = config;
