@@ -1,6 +1,7 @@
 const path = require('node:path');
 
 const EXCLUDED_DIRECTORIES = [
+  'dev/dist',
   'dist',
   'playwright-report',
   'screenshots',

@@ -1,0 +1,103 @@
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useStyles } from '../../hooks/useStyles';
+import { radii, sizes, spacing } from '../../theme';
+import { Touchable } from '../ui';
+import { CurlsArt, JourneyArt, MatchArt } from './IntroArt';
+import { IntroCard } from './IntroCard';
+
+const CARDS = [
+  {
+    Art: CurlsArt,
+    overline: 'Scan',
+    title: 'Get to know your hair',
+    description:
+      'A quick photo and three simple tests show what your hair is like and what it needs.',
+  },
+  {
+    Art: MatchArt,
+    overline: 'Match',
+    title: 'Find what suits it',
+    description:
+      'Every product is scored on its ingredients, for your hair. No brand can pay to rank higher.',
+  },
+  {
+    Art: JourneyArt,
+    overline: 'Care',
+    title: 'Let it be itself',
+    description:
+      'Take ninety days away from drying ingredients, and finish what you own before you buy more.',
+  },
+];
+
+export function IntroCarousel() {
+  const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const [activeIndex, setActiveIndex] = useState(0);
+
+  function showCard(index) {
+    scrollRef.current.scrollTo({
+      x: index * width,
+      animated: !isMotionReduced,
+    });
+  }
+
+  function handleScroll({ nativeEvent }) {
+    setActiveIndex(Math.round(nativeEvent.contentOffset.x / width));
+  }
+
+  return (
+    <View style={styles.carousel}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      >
+        {CARDS.map(card => (
+          <IntroCard key={card.title} width={width} {...card} />
+        ))}
+      </ScrollView>
+      <View role='tablist' style={styles.dots}>
+        {CARDS.map(({ title }, index) => (
+          <Touchable
+            key={title}
+            role='tab'
+            aria-label={`Page ${index + 1} of ${CARDS.length}`}
+            aria-selected={index === activeIndex}
+            onPress={() => showCard(index)}
+            style={styles.dotTarget}
+          >
+            <View
+              style={[styles.dot, index === activeIndex && styles.activeDot]}
+            />
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  carousel: { flex: 1 },
+  dots: { flexDirection: 'row', justifyContent: 'center' },
+  dotTarget: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.round,
+    backgroundColor: colors.borderControl,
+  },
+  activeDot: { width: 26, backgroundColor: colors.actionPrimary },
+});

@@ -1,0 +1,47 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes } from '../../theme';
+import { Button, Text } from '../ui';
+
+function formatCountdown(totalSeconds) {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
+/** Counts down by the clock, which keeps running while the mail app is open. */
+export function ResendButton({ availableAtMs, isBusy, onPress }) {
+  const [nowMs, setNowMs] = useState(Date.now);
+  const remainingSeconds = Math.ceil((availableAtMs - nowMs) / 1000);
+  const isWaiting = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (isWaiting) {
+      const timer = setInterval(() => setNowMs(Date.now()), 1000);
+      return () => clearInterval(timer);
+    }
+  }, [isWaiting]);
+
+  if (isWaiting) {
+    return (
+      <View style={styles.countdown}>
+        <Text color='contentTertiary' align='center' style={styles.digits}>
+          {`Send a new code in ${formatCountdown(remainingSeconds)}`}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Button
+      label='Send a new code'
+      variant='tertiary'
+      isBusy={isBusy}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,35 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useApi, useAuth } from '../contexts/AuthContext';
+import { invalidateMatchQueries } from '../services/matchQueries';
+import { persistQueryIn } from '../services/queryPersistence';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+export function useAccount() {
+  const api = useApi();
+  const { isSignedIn } = useAuth();
+
+  return useQuery({
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+    enabled: isSignedIn,
+    ...persistQueryIn('account'),
+  });
+}
+
+export function useUpdateAccount() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: changes => api.patch('/me', changes),
+    onSuccess: async (account, changes) => {
+      await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
+      queryClient.setQueryData(ACCOUNT_QUERY_KEY, account);
+      if ('chemicallyTreated' in changes) {
+        invalidateMatchQueries(queryClient);
+      }
+    },
+  });
+}
