@@ -1,0 +1,90 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useHeaderScroll } from '../../hooks/useHeaderScroll';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { sizes, spacing } from '../../theme';
+import { ScreenFrame } from './ScreenFrame';
+
+/** A scrolling page whose header hides on a downward scroll. */
+export function Screen({
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  children,
+  ...frameProps
+}) {
+  const { isHeaderHidden, handleScroll } = useHeaderScroll();
+  const refreshControl = usePullToRefresh(onRefresh, sizes.header);
+
+  return (
+    <ScreenFrame isHeaderHidden={isHeaderHidden} {...frameProps}>
+      {contentPadding => (
+        <ScrollView
+          ref={scrollRef}
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+          keyboardShouldPersistTaps='handled'
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, contentPadding, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+/**
+ * A page with a fixed header. Its scroll view ends above the action bar, so
+ * the system scrolls a focused field into the area that is really visible.
+ */
+export function FormScreen({
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  stickyHeaderIndices,
+  children,
+  ...frameProps
+}) {
+  const refreshControl = usePullToRefresh(onRefresh, 0);
+
+  return (
+    <ScreenFrame {...frameProps}>
+      {({ paddingTop, paddingBottom }) => (
+        <View
+          style={[
+            styles.viewport,
+            {
+              paddingTop: paddingTop - spacing.cardGap,
+              paddingBottom: paddingBottom - spacing.lg,
+            },
+          ]}
+        >
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps='handled'
+            refreshControl={refreshControl}
+            stickyHeaderIndices={stickyHeaderIndices}
+            contentContainerStyle={[
+              styles.content,
+              styles.formContent,
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.lg,
+  },
+  formContent: { paddingTop: spacing.cardGap, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+
+import { useStyles } from '../../hooks/useStyles';
+import { radii } from '../../theme';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function Stepper({
+  label,
+  value,
+  minimum,
+  maximum,
+  onChange,
+  disabled = false,
+}) {
+  const styles = useStyles(createStyles);
+
+  function changeValue(nextValue) {
+    playSelectionHaptic();
+    onChange(nextValue);
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon='remove'
+        label={`Decrease ${label}`}
+        variant='plain'
+        disabled={disabled || value <= minimum}
+        onPress={() => changeValue(value - 1)}
+      />
+      <Text
+        variant='bodyStrong'
+        align='center'
+        aria-label={`${label}: ${value}`}
+        aria-live='polite'
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <IconButton
+        icon='add'
+        label={`Increase ${label}`}
+        variant='plain'
+        disabled={disabled || value >= maximum}
+        onPress={() => changeValue(value + 1)}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    borderRadius: radii.round,
+    backgroundColor: colors.surfaceInset,
+  },
+  value: { minWidth: 22, fontVariant: ['tabular-nums'] },
+});
