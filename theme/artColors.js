@@ -1,5 +1,4 @@
 export const lightArtColors = {
-  line: '#5A3F3A',
   paper: '#FFFDFA',
   blush: '#F6E3DE',
   roseLight: '#E9BDB7',
@@ -23,7 +22,9 @@ export const lightArtColors = {
 export const darkArtColors = {
   ...lightArtColors,
   paper: '#F1E6DC',
-  blush: '#32241F',
+  blush: '#3B2B28',
+  hair: '#6B4534',
+  hairHighlight: '#9C7058',
   water: '#4B6B72',
   waterDeep: '#86AEB6',
   glass: 'rgba(255, 255, 255, 0.08)',
@@ -46,7 +47,7 @@ export const brandPalettes = {
     deep: '#6E3320',
     soft: '#EFC9B4',
     lightBackdrop: '#F7E8DE',
-    darkBackdrop: '#382822',
+    darkBackdrop: '#48342C',
     isDark: true,
   },
   sage: {
@@ -54,7 +55,7 @@ export const brandPalettes = {
     deep: '#3C5440',
     soft: '#D5E0CD',
     lightBackdrop: '#EBEFE4',
-    darkBackdrop: '#282E26',
+    darkBackdrop: '#343B31',
     isDark: false,
   },
   rose: {
@@ -62,7 +63,7 @@ export const brandPalettes = {
     deep: '#864548',
     soft: '#F7DCD8',
     lightBackdrop: '#FAECE9',
-    darkBackdrop: '#39292A',
+    darkBackdrop: '#4A3536',
     isDark: false,
   },
   navy: {
@@ -70,7 +71,7 @@ export const brandPalettes = {
     deep: '#1B3040',
     soft: '#B9CFDA',
     lightBackdrop: '#E6EDF0',
-    darkBackdrop: '#252D33',
+    darkBackdrop: '#303A42',
     isDark: true,
   },
   honey: {
@@ -78,7 +79,7 @@ export const brandPalettes = {
     deep: '#74501A',
     soft: '#F6E2B4',
     lightBackdrop: '#FAF1DC',
-    darkBackdrop: '#372F20',
+    darkBackdrop: '#473D29',
     isDark: false,
   },
   plum: {
@@ -86,7 +87,7 @@ export const brandPalettes = {
     deep: '#43243A',
     soft: '#DFC6D6',
     lightBackdrop: '#F2E8EE',
-    darkBackdrop: '#32262F',
+    darkBackdrop: '#41313D',
     isDark: true,
   },
   amber: {
@@ -94,7 +95,7 @@ export const brandPalettes = {
     deep: '#432514',
     soft: '#E6C8A6',
     lightBackdrop: '#F4EADD',
-    darkBackdrop: '#342A21',
+    darkBackdrop: '#43362A',
     isDark: true,
   },
   teal: {
@@ -102,7 +103,7 @@ export const brandPalettes = {
     deep: '#28585A',
     soft: '#CDE6E2',
     lightBackdrop: '#E6F1EE',
-    darkBackdrop: '#232F2E',
+    darkBackdrop: '#2D3D3B',
     isDark: false,
   },
   lavender: {
@@ -110,7 +111,7 @@ export const brandPalettes = {
     deep: '#4D4073',
     soft: '#E2DBF0',
     lightBackdrop: '#EFECF5',
-    darkBackdrop: '#2C2935',
+    darkBackdrop: '#393544',
     isDark: false,
   },
   forest: {
@@ -118,7 +119,7 @@ export const brandPalettes = {
     deep: '#172F26',
     soft: '#BBD2C0',
     lightBackdrop: '#E7EEE6',
-    darkBackdrop: '#242E28',
+    darkBackdrop: '#2E3B34',
     isDark: true,
   },
   apricot: {
@@ -126,7 +127,7 @@ export const brandPalettes = {
     deep: '#8A4326',
     soft: '#FBDDC8',
     lightBackdrop: '#FCEEE2',
-    darkBackdrop: '#3A2B22',
+    darkBackdrop: '#4B372C',
     isDark: false,
   },
   berry: {
@@ -134,7 +135,7 @@ export const brandPalettes = {
     deep: '#581D24',
     soft: '#EEC3BF',
     lightBackdrop: '#F8E7E4',
-    darkBackdrop: '#382425',
+    darkBackdrop: '#482E30',
     isDark: true,
   },
   sky: {
@@ -142,7 +143,7 @@ export const brandPalettes = {
     deep: '#34517A',
     soft: '#D8E4F1',
     lightBackdrop: '#EAEFF5',
-    darkBackdrop: '#262C35',
+    darkBackdrop: '#313944',
     isDark: false,
   },
 };

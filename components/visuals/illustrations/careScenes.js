@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { RINGLET_PATH } from '../BrandMark';
+import { TRESS_PATH } from '../BrandMark';
 import { buildStrandPath } from '../strandPaths';
 import {
   Comb,
@@ -243,8 +243,8 @@ export function ArticlesScene({ colors }) {
         fill={colors.sand}
       />
       <Path
-        d={RINGLET_PATH}
-        transform='translate(67 72) scale(0.8)'
+        d={TRESS_PATH}
+        transform='translate(26 63) scale(0.82)'
         fill={colors.rose}
       />
       <Path
@@ -269,8 +269,8 @@ export function SignInScene({ colors }) {
         <Circle cx={96} cy={78} r={44} fill={colors.rose} />
         <Circle cx={96} cy={78} r={36} fill={colors.paper} />
         <Path
-          d={RINGLET_PATH}
-          transform='translate(96 48) scale(0.76)'
+          d={TRESS_PATH}
+          transform='translate(59 41) scale(0.74)'
           fill={colors.roseDeep}
         />
       </G>

@@ -1,6 +1,6 @@
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
-import { RINGLET_PATH } from '../BrandMark';
+import { TRESS_PATH } from '../BrandMark';
 import {
   Container,
   GroundShadow,
@@ -120,8 +120,8 @@ export function CartScene({ colors }) {
       <Circle cx={75} cy={84} r={3.5} fill={colors.roseDeep} />
       <Circle cx={113} cy={84} r={3.5} fill={colors.roseDeep} />
       <Path
-        d={RINGLET_PATH}
-        transform='translate(94 98) scale(0.72)'
+        d={TRESS_PATH}
+        transform='translate(55 87) scale(0.78)'
         fill={colors.paper}
       />
       <Sparkle x={42} y={68} />

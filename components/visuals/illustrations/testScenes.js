@@ -11,7 +11,7 @@ const FLOATING_STRAND_PATH = buildStrandPath({
   thickness: 4,
 });
 const SPRINGY_STRAND_PATH = buildStrandPath({
-  length: 78,
+  length: 83,
   turns: 4,
   radius: 11,
   depth: 6.5,
@@ -117,7 +117,7 @@ export function ElasticityScene({ colors, level }) {
         <>
           <Path
             d={SPRINGY_STRAND_PATH}
-            transform='translate(55 100) rotate(-90)'
+            transform='translate(57 100) rotate(-90)'
             fill={colors.strand}
           />
           <Path
@@ -147,41 +147,54 @@ export function ElasticityScene({ colors, level }) {
   );
 }
 
-const PARTING_HALF_WIDTHS = { low: 13, medium: 6, high: 1.6 };
-const HAIR_LINE_OFFSETS = [52, 66, 80, 94, 108, 122, 136];
+const PARTING_HALF_WIDTHS = { low: 10, medium: 4.5, high: 1.2 };
+const LOCKS_PATH =
+  'M6 46C26 42 44 58 49 82M9 60C32 60 50 84 53 114M11 74C32 78 49 102 52 136M13 88C28 96 43 116 46 150';
 
-/** The top of a head, seen from above and facing down. */
+/** A head bowed toward the viewer, to show its parting. */
 export function DensityScene({ colors, level }) {
   const halfWidth = PARTING_HALF_WIDTHS[level];
 
   return (
     <>
-      <Ellipse cx={100} cy={146} rx={36} ry={22} fill={colors.skin} />
-      <Path d='M92 165Q100 182 108 165Z' fill={colors.skinShade} />
-      <Ellipse cx={43} cy={110} rx={6} ry={13} fill={colors.skinShade} />
-      <Ellipse cx={157} cy={110} rx={6} ry={13} fill={colors.skinShade} />
       <Path
-        d='M100 28C138 28 158 58 158 96C158 124 150 146 136 157Q116 158 100 146Q84 158 64 157C50 146 42 124 42 96C42 58 62 28 100 28Z'
+        d='M100 28C140 28 160 60 160 100C160 122 166 138 158 156Q146 172 126 168H74Q54 172 42 156C34 138 40 122 40 100C40 60 60 28 100 28Z'
         fill={colors.hair}
       />
       <Path
-        d={`M100 48C${100 + halfWidth * 1.4} 60 ${100 + halfWidth} 120 ${100 + halfWidth} 154H${100 - halfWidth}C${100 - halfWidth} 120 ${100 - halfWidth * 1.4} 60 100 48Z`}
+        d='M56 175Q70 163 100 163T144 175A87 87 0 0 1 56 175Z'
+        fill={colors.rose}
+      />
+      <Path
+        d='M100 92C106 108 122 112 136 126C135 154 118 174 100 174S65 154 64 126C78 112 94 108 100 92Z'
         fill={colors.skin}
       />
-      {[1, -1].flatMap(side =>
-        HAIR_LINE_OFFSETS.map(y => {
-          const reach = 50 * Math.sqrt(1 - ((y - 88) / 66) ** 2);
-          return (
-            <Path
-              key={`${side} ${y}`}
-              d={`M${100 + side * (halfWidth * 0.7 + 2)} ${y}Q${100 + side * reach * 0.7} ${y - 7} ${100 + side * reach} ${y + 11}`}
-              stroke={colors.hairHighlight}
-              strokeWidth={1.8}
-              {...ROUND_STROKE}
-            />
-          );
-        })
-      )}
+      <Path
+        d={`M100 36C${100 + halfWidth * 1.3} 44 ${100 + halfWidth * 0.7} 84 ${100 + halfWidth * 1.3} 108H${100 - halfWidth * 1.3}C${100 - halfWidth * 0.7} 84 ${100 - halfWidth * 1.3} 44 100 36Z`}
+        fill={colors.skin}
+      />
+      <G stroke={colors.hairHighlight} strokeWidth={1.8} {...ROUND_STROKE}>
+        <Path d={LOCKS_PATH} transform='translate(100 0)' />
+        <Path d={LOCKS_PATH} transform='translate(100 0) scale(-1 1)' />
+      </G>
+      <Path
+        d='M77 139q7 6 14 1M109 140q7 5 14 -1'
+        stroke={colors.hair}
+        strokeWidth={2.2}
+        {...ROUND_STROKE}
+      />
+      <Path
+        d='M96 153q4 3 8 0'
+        stroke={colors.skinShade}
+        strokeWidth={2}
+        {...ROUND_STROKE}
+      />
+      <Path
+        d='M93 162q7 5 14 0'
+        stroke={colors.roseDeep}
+        strokeWidth={2.6}
+        {...ROUND_STROKE}
+      />
     </>
   );
 }
