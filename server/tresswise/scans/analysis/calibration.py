@@ -1,0 +1,79 @@
+"""Turns cues into the letter, thickness and damage, relative to photos of the same curl family."""
+
+import bisect
+import functools
+import json
+import math
+from dataclasses import dataclass
+from pathlib import Path
+
+from tresswise.scans.analysis.cues import HairCues
+
+CALIBRATION_PATH = Path(__file__).with_name("calibration.json")
+
+LETTERS = ("C", "B", "A")
+THICKNESS_LEVELS = ("fine", "medium", "coarse")
+DAMAGE_LEVELS = ("none", "low", "medium")
+
+# No labeled data supports the cues, so their confidence stays under the 0.5 of "check this".
+MIN_CUE_CONFIDENCE = 0.34
+MAX_CUE_CONFIDENCE = 0.48
+
+
+@dataclass(frozen=True)
+class Estimate:
+    value: str
+    confidence: float
+
+
+@dataclass(frozen=True)
+class CueScale:
+    """Divides a cue into three levels, after removing what color and curliness explain."""
+
+    lightness_slope: float
+    coherence_slope: float
+    thresholds: list[float]
+
+    def estimate_level(self, cue: float, cues: HairCues, levels: tuple[str, ...]) -> Estimate:
+        """Return one of `levels`, with a confidence that grows with distance from a threshold."""
+        score = cue - self.lightness_slope * cues.lightness - self.coherence_slope * cues.coherence
+        low, high = self.thresholds
+        margin = min(abs(score - low), abs(score - high)) / (high - low)
+        confidence_range = MAX_CUE_CONFIDENCE - MIN_CUE_CONFIDENCE
+        return Estimate(
+            value=levels[bisect.bisect(self.thresholds, score)],
+            confidence=MIN_CUE_CONFIDENCE + confidence_range * math.tanh(2 * margin),
+        )
+
+
+@dataclass(frozen=True)
+class FamilyCalibration:
+    family: int
+    coherence_thresholds: list[float]
+    thickness_scale: CueScale
+    damage_scale: CueScale
+
+    def estimate_curl_pattern(self, cues: HairCues) -> str:
+        if self.family == 1:
+            return "1"
+        return f"{self.family}{LETTERS[bisect.bisect(self.coherence_thresholds, cues.coherence)]}"
+
+    def estimate_thickness(self, cues: HairCues) -> Estimate:
+        return self.thickness_scale.estimate_level(cues.ridge_width, cues, THICKNESS_LEVELS)
+
+    def estimate_damage(self, cues: HairCues) -> Estimate:
+        return self.damage_scale.estimate_level(cues.frizz, cues, DAMAGE_LEVELS)
+
+
+@functools.cache
+def load_calibration(calibration_path: Path) -> dict[int, FamilyCalibration]:
+    """Read the file that training.calibrate writes, keyed by curl family."""
+    return {
+        entry["family"]: FamilyCalibration(
+            family=entry["family"],
+            coherence_thresholds=entry["coherence_thresholds"],
+            thickness_scale=CueScale(**entry["thickness_scale"]),
+            damage_scale=CueScale(**entry["damage_scale"]),
+        )
+        for entry in json.loads(calibration_path.read_text(encoding="utf-8"))
+    }
