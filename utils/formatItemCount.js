@@ -1,0 +1,3 @@
+export function formatItemCount(itemCount) {
+  return itemCount === 1 ? '1 item' : `${itemCount} items`;
+}
