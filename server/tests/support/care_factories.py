@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+import factory
+
+from tests.support.factories import ModelFactory, ProductFactory
+from tresswise.database import get_utc_now
+from tresswise.journeys.models import Journey, JourneyState
+from tresswise.shelf.models import ShelfItem
+
+
+def get_past_date(day_count):
+    """The date `day_count` days ago in UTC, the time zone of a new user."""
+    return get_utc_now().date() - timedelta(days=day_count)
+
+
+class JourneyFactory(ModelFactory):
+    """Takes `user_id`."""
+
+    class Meta:
+        model = Journey
+
+    status = JourneyState.ACTIVE
+    started_at = factory.LazyFunction(lambda: get_past_date(0))
+    status_changed_at = factory.SelfAttribute("started_at")
+
+
+class ShelfItemFactory(ModelFactory):
+    """Takes `user_id`. The default is an unopened 250 mL shampoo."""
+
+    class Meta:
+        model = ShelfItem
+
+    product_id = factory.LazyFunction(lambda: ProductFactory().id)
