@@ -10,7 +10,7 @@ from dataclasses import dataclass
 import numpy as np
 from PIL import Image
 
-from tresswise.scans.analysis.images import find_hair_box, resize_box
+from tresswise.scans.analysis.images import convert_box_to_pixels, find_hair_box, resize_box
 
 PATCH_SIZE = 96
 FINE_SIGMA = 1.0
@@ -33,9 +33,13 @@ class HairCues:
 
 def measure_cues(image: Image.Image, mask: np.ndarray) -> HairCues:
     box = find_hair_box(mask)
-    luma = np.asarray(resize_box(image.convert("L"), box, PATCH_SIZE), dtype=np.float32) / 255
-    patch_mask = np.asarray(resize_box(Image.fromarray(mask), box, PATCH_SIZE))
-    weights = patch_mask.clip(0, 1) ** 3 + EPSILON
+    patch = resize_box(image.convert("L"), box, PATCH_SIZE)
+    luma = np.asarray(patch, dtype=np.float32) / 255
+    mask_image = Image.fromarray(mask)
+    patch_mask = mask_image.resize(
+        patch.size, Image.Resampling.BILINEAR, convert_box_to_pixels(box, mask_image)
+    )
+    weights = np.asarray(patch_mask) ** 3 + EPSILON
 
     def average(values: np.ndarray) -> float:
         return float(np.average(values, weights=weights))

@@ -35,11 +35,16 @@ def decode_photo(photo: bytes) -> Image.Image:
 
 def resize_box(image: Image.Image, box: Box, size: float, multiple: int = 1) -> Image.Image:
     """Resample `box` to about `size` squared pixels, with sides that `multiple` divides."""
-    left, top, right, bottom = np.multiply(box, image.size * 2).tolist()
+    left, top, right, bottom = convert_box_to_pixels(box, image)
     aspect_ratio = min(max((right - left) / (bottom - top), 1 / MAX_ASPECT_RATIO), MAX_ASPECT_RATIO)
     width = round(size * math.sqrt(aspect_ratio) / multiple) * multiple
     height = round(size / math.sqrt(aspect_ratio) / multiple) * multiple
     return image.resize((width, height), Image.Resampling.BICUBIC, (left, top, right, bottom))
+
+
+def convert_box_to_pixels(box: Box, image: Image.Image) -> tuple[float, float, float, float]:
+    left, top, right, bottom = box
+    return left * image.width, top * image.height, right * image.width, bottom * image.height
 
 
 def find_hair_box(mask: np.ndarray) -> Box:
