@@ -1,0 +1,791 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "feature_guides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "feature",
+            sa.Enum(
+                "curl_pattern",
+                "porosity",
+                "density",
+                "thickness",
+                "elasticity",
+                "damage",
+                name="hairfeature",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("meaning", sa.Text(), nullable=False),
+        sa.Column("care", sa.Text(), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewer_credential", sa.Text(), nullable=True),
+        sa.Column("reviewed_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feature_guides")),
+        sa.UniqueConstraint("feature", "value", name=op.f("uq_feature_guides_feature_value")),
+    )
+    op.create_table(
+        "ingredient_classes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("benefit", sa.Text(), nullable=False),
+        sa.Column("drawback", sa.Text(), nullable=False),
+        sa.Column("journey_avoid", sa.Boolean(), nullable=False),
+        sa.Column("avoid_reason", sa.Text(), nullable=True),
+        sa.Column("good_for", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewer_credential", sa.Text(), nullable=True),
+        sa.Column("reviewed_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingredient_classes")),
+        sa.UniqueConstraint("key", name=op.f("uq_ingredient_classes_key")),
+    )
+    op.create_table(
+        "ingredient_library_version",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingredient_library_version")),
+    )
+    op.create_table(
+        "routine_advice",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "pre_wash",
+                "shampoo",
+                "mask",
+                "conditioner",
+                "leave_in",
+                "styler",
+                "drying",
+                name="routinestep",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("feature_value", sa.Text(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("frequency", sa.Text(), nullable=True),
+        sa.Column("technique", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("tip", sa.Text(), nullable=True),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewer_credential", sa.Text(), nullable=True),
+        sa.Column("reviewed_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routine_advice")),
+        sa.UniqueConstraint("key", name=op.f("uq_routine_advice_key")),
+    )
+    op.create_table(
+        "search_terms",
+        sa.Column("term", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("term", name=op.f("pk_search_terms")),
+    )
+    op.create_index(
+        op.f("ix_search_terms_term"),
+        "search_terms",
+        ["term"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"term": "gist_trgm_ops"},
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("gender", sa.Text(), nullable=True),
+        sa.Column("chemically_treated", sa.Boolean(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("order_emails_enabled", sa.Boolean(), nullable=False),
+        sa.Column("journey_emails_enabled", sa.Boolean(), nullable=False),
+        sa.Column("run_out_emails_enabled", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rotation_idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_rotated_at"), "auth_sessions", ["rotated_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "exclusions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("ingredient_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_exclusions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_exclusions")),
+    )
+    op.create_table(
+        "hair_scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "curl_pattern",
+            sa.Enum(
+                "1",
+                "2A",
+                "2B",
+                "2C",
+                "3A",
+                "3B",
+                "3C",
+                "4A",
+                "4B",
+                "4C",
+                name="curlpattern",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "thickness",
+            sa.Enum("fine", "medium", "coarse", name="thickness", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "damage",
+            sa.Enum("none", "low", "medium", "high", name="damage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("detected", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("confidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_styled", sa.Boolean(), nullable=False),
+        sa.Column("confirmed_features", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_hair_scans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hair_scans")),
+    )
+    op.create_index(op.f("ix_hair_scans_user_id"), "hair_scans", ["user_id"], unique=False)
+    op.create_table(
+        "hair_test_results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "porosity",
+                "elasticity",
+                "density",
+                name="hairtesttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "value",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "unknown",
+                name="hairtestlevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_hair_test_results_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hair_test_results")),
+        sa.UniqueConstraint("user_id", "type", name=op.f("uq_hair_test_results_user_id_type")),
+    )
+    op.create_index(
+        op.f("ix_hair_test_results_user_id"), "hair_test_results", ["user_id"], unique=False
+    )
+    op.create_table(
+        "ingredients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("inci_name", sa.Text(), nullable=False),
+        sa.Column("common_name", sa.Text(), nullable=True),
+        sa.Column("function", sa.Text(), nullable=False),
+        sa.Column("explanation", sa.Text(), nullable=True),
+        sa.Column("class_id", sa.Uuid(), nullable=True),
+        sa.Column("safety_score", sa.Integer(), nullable=True),
+        sa.Column("safety_basis", sa.Text(), nullable=True),
+        sa.Column("banned_in_eu", sa.Boolean(), nullable=False),
+        sa.Column("exclusion_groups", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("journey_avoid", sa.Boolean(), nullable=True),
+        sa.Column("avoid_reason", sa.Text(), nullable=True),
+        sa.Column("good_for", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewer_credential", sa.Text(), nullable=True),
+        sa.Column("reviewed_on", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "safety_score BETWEEN 1 AND 10", name=op.f("ck_ingredients_safety_score")
+        ),
+        sa.ForeignKeyConstraint(
+            ["class_id"], ["ingredient_classes.id"], name=op.f("fk_ingredients_class_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingredients")),
+        sa.UniqueConstraint("inci_name", name=op.f("uq_ingredients_inci_name")),
+    )
+    op.create_index(op.f("ix_ingredients_class_id"), "ingredients", ["class_id"], unique=False)
+    op.create_table(
+        "journeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "paused", "completed", name="journeystate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.Date(), nullable=False),
+        sa.Column("day_count_at_status_change", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_journeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_journeys")),
+    )
+    op.create_index(
+        "ix_journeys_one_unfinished",
+        "journeys",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'completed'"),
+    )
+    op.create_index(op.f("ix_journeys_user_id"), "journeys", ["user_id"], unique=False)
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "scan",
+                "check_in",
+                "feedback",
+                "public",
+                name="mediapurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(purpose = 'public') = (owner_id IS NULL)",
+            name=op.f("ck_media_files_owner_of_private"),
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_files_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_index(op.f("ix_media_files_owner_id"), "media_files", ["owner_id"], unique=False)
+    op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+        sa.UniqueConstraint("deduplication_key", name=op.f("uq_outgoing_emails_deduplication_key")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_next_attempt_at"),
+        "outgoing_emails",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_user_id"), "outgoing_emails", ["user_id"], unique=False
+    )
+    op.create_table(
+        "hair_profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "scan",
+                "correction",
+                "test",
+                "treatment",
+                name="versioncause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "curl_pattern",
+            sa.Enum(
+                "1",
+                "2A",
+                "2B",
+                "2C",
+                "3A",
+                "3B",
+                "3C",
+                "4A",
+                "4B",
+                "4C",
+                name="curlpattern",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "thickness",
+            sa.Enum("fine", "medium", "coarse", name="thickness", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "damage",
+            sa.Enum("none", "low", "medium", "high", name="damage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "porosity",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "unknown",
+                name="hairtestlevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "elasticity",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "unknown",
+                name="hairtestlevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "density",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                "unknown",
+                name="hairtestlevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("chemically_treated", sa.Boolean(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["scan_id"],
+            ["hair_scans.id"],
+            name=op.f("fk_hair_profiles_scan_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_hair_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hair_profiles")),
+        sa.UniqueConstraint("user_id", "version", name=op.f("uq_hair_profiles_user_id_version")),
+    )
+    op.create_index(op.f("ix_hair_profiles_scan_id"), "hair_profiles", ["scan_id"], unique=False)
+    op.create_index(op.f("ix_hair_profiles_user_id"), "hair_profiles", ["user_id"], unique=False)
+    op.create_table(
+        "ingredient_aliases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ingredient_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ingredient_id"],
+            ["ingredients.id"],
+            name=op.f("fk_ingredient_aliases_ingredient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingredient_aliases")),
+        sa.UniqueConstraint("name", name=op.f("uq_ingredient_aliases_name")),
+    )
+    op.create_index(
+        op.f("ix_ingredient_aliases_ingredient_id"),
+        "ingredient_aliases",
+        ["ingredient_id"],
+        unique=False,
+    )
+    op.create_table(
+        "journey_check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("journey_id", sa.Uuid(), nullable=False),
+        sa.Column("checked_in_at", sa.Date(), nullable=False),
+        sa.Column("day_count", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["journey_id"],
+            ["journeys.id"],
+            name=op.f("fk_journey_check_ins_journey_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media_files.id"], name=op.f("fk_journey_check_ins_photo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_journey_check_ins")),
+    )
+    op.create_index(
+        op.f("ix_journey_check_ins_journey_id"), "journey_check_ins", ["journey_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_journey_check_ins_photo_id"), "journey_check_ins", ["photo_id"], unique=False
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "shampoo",
+                "conditioner",
+                "mask",
+                "leave_in",
+                "styler",
+                "oil",
+                name="productcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("label_text", sa.Text(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column("gtin", sa.Text(), nullable=True),
+        sa.Column("pack_size_ml", sa.Integer(), nullable=True),
+        sa.Column("price_minor", sa.Integer(), nullable=True),
+        sa.Column("stock", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("source_credit", sa.Text(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "owner_id IS NULL OR price_minor IS NULL", name=op.f("ck_products_private_has_no_price")
+        ),
+        sa.CheckConstraint("pack_size_ml > 0", name=op.f("ck_products_pack_size_ml")),
+        sa.CheckConstraint("price_minor > 0", name=op.f("ck_products_price_minor")),
+        sa.CheckConstraint("stock >= 0", name=op.f("ck_products_stock")),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_files.id"], name=op.f("fk_products_image_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_products_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("gtin", "owner_id", name=op.f("uq_products_gtin_owner_id")),
+    )
+    op.create_index(
+        op.f("ix_products_gtin"),
+        "products",
+        ["gtin"],
+        unique=True,
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
+    op.create_index(op.f("ix_products_image_id"), "products", ["image_id"], unique=False)
+    op.create_index(op.f("ix_products_owner_id"), "products", ["owner_id"], unique=False)
+    op.create_table(
+        "scan_photos",
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("media_file_id", sa.Uuid(), nullable=False),
+        sa.Column("hair_region", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_file_id"], ["media_files.id"], name=op.f("fk_scan_photos_media_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["scan_id"], ["hair_scans.id"], name=op.f("fk_scan_photos_scan_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("scan_id", "index", name=op.f("pk_scan_photos")),
+    )
+    op.create_index(
+        op.f("ix_scan_photos_media_file_id"), "scan_photos", ["media_file_id"], unique=False
+    )
+    op.create_table(
+        "product_contributions",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("curl_1", sa.SmallInteger(), nullable=False),
+        sa.Column("curl_2", sa.SmallInteger(), nullable=False),
+        sa.Column("curl_3", sa.SmallInteger(), nullable=False),
+        sa.Column("curl_4", sa.SmallInteger(), nullable=False),
+        sa.Column("thickness_fine", sa.SmallInteger(), nullable=False),
+        sa.Column("thickness_medium", sa.SmallInteger(), nullable=False),
+        sa.Column("thickness_coarse", sa.SmallInteger(), nullable=False),
+        sa.Column("damage_none", sa.SmallInteger(), nullable=False),
+        sa.Column("damage_low", sa.SmallInteger(), nullable=False),
+        sa.Column("damage_medium", sa.SmallInteger(), nullable=False),
+        sa.Column("damage_high", sa.SmallInteger(), nullable=False),
+        sa.Column("porosity_low", sa.SmallInteger(), nullable=False),
+        sa.Column("porosity_medium", sa.SmallInteger(), nullable=False),
+        sa.Column("porosity_high", sa.SmallInteger(), nullable=False),
+        sa.Column("elasticity_low", sa.SmallInteger(), nullable=False),
+        sa.Column("elasticity_medium", sa.SmallInteger(), nullable=False),
+        sa.Column("elasticity_high", sa.SmallInteger(), nullable=False),
+        sa.Column("density_low", sa.SmallInteger(), nullable=False),
+        sa.Column("density_medium", sa.SmallInteger(), nullable=False),
+        sa.Column("density_high", sa.SmallInteger(), nullable=False),
+        sa.Column("treated_yes", sa.SmallInteger(), nullable=False),
+        sa.Column("treated_no", sa.SmallInteger(), nullable=False),
+        sa.Column("journey_avoid_count", sa.SmallInteger(), nullable=False),
+        sa.Column("exclusion_group_mask", sa.SmallInteger(), nullable=False),
+        sa.Column("is_banned_in_eu", sa.Boolean(), nullable=False),
+        sa.Column("is_fully_recognized", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("price_minor", sa.Integer(), nullable=True),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_product_contributions_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", name=op.f("pk_product_contributions")),
+    )
+    op.create_index(
+        "ix_product_contributions_alphabetical",
+        "product_contributions",
+        ["search_text", "product_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_product_contributions_category"),
+        "product_contributions",
+        ["category"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_product_contributions_trigrams",
+        "product_contributions",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "product_ingredients",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("label_index", sa.SmallInteger(), nullable=False),
+        sa.Column("ingredient_id", sa.Uuid(), nullable=True),
+        sa.Column("raw_text", sa.Text(), nullable=False),
+        sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.Column("is_may_contain", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ingredient_id"],
+            ["ingredients.id"],
+            name=op.f("fk_product_ingredients_ingredient_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_product_ingredients_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", "label_index", name=op.f("pk_product_ingredients")),
+    )
+    op.create_index(
+        op.f("ix_product_ingredients_ingredient_id_product_id"),
+        "product_ingredients",
+        ["ingredient_id", "product_id"],
+        unique=False,
+    )
+    op.create_table(
+        "shelf_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "in_use", "used_up", "disliked", name="shelfstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("opened_at", sa.Date(), nullable=True),
+        sa.Column("used_up_at", sa.Date(), nullable=True),
+        sa.Column("pack_size_ml", sa.Integer(), nullable=True),
+        sa.Column("measured_percent", sa.Integer(), nullable=True),
+        sa.Column("measured_at", sa.Date(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'used_up') = (used_up_at IS NOT NULL)",
+            name=op.f("ck_shelf_items_used_up_at"),
+        ),
+        sa.CheckConstraint(
+            "(measured_at IS NULL) = (measured_percent IS NULL)",
+            name=op.f("ck_shelf_items_measured"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_shelf_items_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shelf_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shelf_items")),
+    )
+    op.create_index(op.f("ix_shelf_items_product_id"), "shelf_items", ["product_id"], unique=False)
+    op.create_index(op.f("ix_shelf_items_user_id"), "shelf_items", ["user_id"], unique=False)
+    op.create_table(
+        "stale_products",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_stale_products_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", name=op.f("pk_stale_products")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("stale_products")
+    op.drop_index(op.f("ix_shelf_items_user_id"), table_name="shelf_items")
+    op.drop_index(op.f("ix_shelf_items_product_id"), table_name="shelf_items")
+    op.drop_table("shelf_items")
+    op.drop_index(
+        op.f("ix_product_ingredients_ingredient_id_product_id"), table_name="product_ingredients"
+    )
+    op.drop_table("product_ingredients")
+    op.drop_index(
+        "ix_product_contributions_trigrams",
+        table_name="product_contributions",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_product_contributions_category"), table_name="product_contributions")
+    op.drop_index("ix_product_contributions_alphabetical", table_name="product_contributions")
+    op.drop_table("product_contributions")
+    op.drop_index(op.f("ix_scan_photos_media_file_id"), table_name="scan_photos")
+    op.drop_table("scan_photos")
+    op.drop_index(op.f("ix_products_owner_id"), table_name="products")
+    op.drop_index(op.f("ix_products_image_id"), table_name="products")
+    op.drop_index(
+        op.f("ix_products_gtin"),
+        table_name="products",
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
+    op.drop_table("products")
+    op.drop_index(op.f("ix_journey_check_ins_photo_id"), table_name="journey_check_ins")
+    op.drop_index(op.f("ix_journey_check_ins_journey_id"), table_name="journey_check_ins")
+    op.drop_table("journey_check_ins")
+    op.drop_index(op.f("ix_ingredient_aliases_ingredient_id"), table_name="ingredient_aliases")
+    op.drop_table("ingredient_aliases")
+    op.drop_index(op.f("ix_hair_profiles_user_id"), table_name="hair_profiles")
+    op.drop_index(op.f("ix_hair_profiles_scan_id"), table_name="hair_profiles")
+    op.drop_table("hair_profiles")
+    op.drop_index(op.f("ix_outgoing_emails_user_id"), table_name="outgoing_emails")
+    op.drop_index(
+        op.f("ix_outgoing_emails_next_attempt_at"),
+        table_name="outgoing_emails",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_table("outgoing_emails")
+    op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
+    op.drop_table("media_files")
+    op.drop_index(op.f("ix_journeys_user_id"), table_name="journeys")
+    op.drop_index(
+        "ix_journeys_one_unfinished",
+        table_name="journeys",
+        postgresql_where=sa.text("status <> 'completed'"),
+    )
+    op.drop_table("journeys")
+    op.drop_index(op.f("ix_ingredients_class_id"), table_name="ingredients")
+    op.drop_table("ingredients")
+    op.drop_index(op.f("ix_hair_test_results_user_id"), table_name="hair_test_results")
+    op.drop_table("hair_test_results")
+    op.drop_index(op.f("ix_hair_scans_user_id"), table_name="hair_scans")
+    op.drop_table("hair_scans")
+    op.drop_table("exclusions")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_rotated_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_index(
+        op.f("ix_search_terms_term"),
+        table_name="search_terms",
+        postgresql_using="gist",
+        postgresql_ops={"term": "gist_trgm_ops"},
+    )
+    op.drop_table("search_terms")
+    op.drop_table("routine_advice")
+    op.drop_table("ingredient_library_version")
+    op.drop_table("ingredient_classes")
+    op.drop_table("feature_guides")
