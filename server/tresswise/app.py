@@ -29,12 +29,17 @@ FEATURE_PACKAGES = [
     "exclusions",
     "health",
     "ingredients",
+    "journeys",
+    "labels",
     "mail",
     "matching",
     "media",
     "products",
     "profiles",
     "scans",
+    "recommendations",
+    "routines",
+    "shelf",
     "starter_content",
 ]
 

@@ -1,0 +1,1 @@
+"""Development entry points, stand-ins and seed data. Nothing here is in the wheel."""

@@ -1,0 +1,20 @@
+"""Sample data for development and the end-to-end tests."""
+
+import sqlalchemy as sa
+
+from dev.test_logins import SHOPPER_EMAIL
+from tresswise.accounts.models import User
+from tresswise.database import db
+from tresswise.starter_content.operations import load_starter_content
+
+
+def seed_database_once() -> None:
+    """Seed in one transaction, unless the database already has an account."""
+    if db.session.scalar(sa.select(User.id).limit(1)):
+        return
+
+    load_starter_content()
+    shopper = User(email=SHOPPER_EMAIL, display_name="Amara", chemically_treated=False)
+    db.session.add(shopper)
+    db.session.flush()
+    db.session.commit()

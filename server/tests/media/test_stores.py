@@ -1,0 +1,40 @@
+import pytest
+from moto.server import ThreadedMotoServer
+
+from tresswise.media.stores import DiskMediaStore, S3MediaStore
+
+
+@pytest.fixture(scope="module")
+def s3_endpoint_url():
+    server = ThreadedMotoServer(ip_address="127.0.0.1", port=0, verbose=False)
+    server.start()
+    yield "http://{}:{}".format(*server.get_host_and_port())
+    server.stop()
+
+
+@pytest.fixture(params=["disk", "s3"])
+def store(request, tmp_path, monkeypatch):
+    if request.param == "disk":
+        return DiskMediaStore(tmp_path)
+    monkeypatch.setenv("AWS_ACCESS_KEY_ID", "test")
+    monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test")
+    monkeypatch.setenv("AWS_DEFAULT_REGION", "us-east-1")
+    s3_store = S3MediaStore("media", request.getfixturevalue("s3_endpoint_url"))
+    s3_store.client.create_bucket(Bucket="media")
+    return s3_store
+
+
+def test_written_file_is_read_back(store):
+    store.write_file("written.jpg", b"content")
+
+    assert store.read_file("written.jpg") == b"content"
+
+
+def test_deletion_is_idempotent(store):
+    store.write_file("deleted.jpg", b"content")
+
+    store.delete_file("deleted.jpg")
+    store.delete_file("deleted.jpg")
+
+    with pytest.raises(FileNotFoundError):
+        store.read_file("deleted.jpg")

@@ -1,0 +1,1 @@
+"""API, editors' admin and background jobs of the Tresswise app."""

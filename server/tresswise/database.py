@@ -1,0 +1,101 @@
+"""The SQLAlchemy extension, the declarative base and columns that many tables share."""
+
+import enum
+import logging
+import uuid
+from collections.abc import Callable
+from datetime import UTC, date, datetime
+
+import sqlalchemy as sa
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
+
+logger = logging.getLogger(__name__)
+
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+class Model(DeclarativeBase):
+    metadata = sa.MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {
+        str: sa.Text(),
+        datetime: sa.DateTime(timezone=True),
+        enum.Enum: sa.Enum(
+            enum.Enum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+class IdMixin:
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4, sort_order=-1)
+
+
+class CreatedAtMixin:
+    created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+
+class ReviewMixin:
+    """A trichologist's review, as entered by an editor. Unreviewed rows hold three nulls."""
+
+    reviewer_name: Mapped[str | None]
+    reviewer_credential: Mapped[str | None]
+    reviewed_on: Mapped[date | None]
+
+    @property
+    def review(self) -> dict[str, object] | None:
+        if not (self.reviewer_name and self.reviewer_credential and self.reviewed_on):
+            return None
+        return {
+            "reviewer_name": self.reviewer_name,
+            "reviewer_credential": self.reviewer_credential,
+            "reviewed_on": self.reviewed_on,
+        }
+
+    def clear_review(self) -> None:
+        self.reviewer_name = None
+        self.reviewer_credential = None
+        self.reviewed_on = None
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits; a rollback discards it.
+
+    A failing callback is logged and not raised, because the commit has already succeeded.
+    Work that must not be lost also needs a row that a periodic task picks up.
+    """
+    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+@sa.event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(AFTER_COMMIT_KEY, []):
+        try:
+            callback()
+        except Exception:
+            logger.exception("After-commit callback failed")
+
+
+@sa.event.listens_for(Session, "after_rollback")
+def _discard_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop(AFTER_COMMIT_KEY, None)

@@ -1,0 +1,131 @@
+"""A per-process snapshot of every ingredient's effective rules, with its label parser."""
+
+import functools
+import uuid
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from tresswise.database import db
+from tresswise.ingredients.models import (
+    Ingredient,
+    IngredientAlias,
+    IngredientClass,
+    IngredientLibraryVersion,
+)
+from tresswise.labels.parser import LabelParser
+
+VERSION_ROW_ID = 1
+
+
+@dataclass(frozen=True, slots=True)
+class IngredientFacts:
+    """An ingredient, with its class's defaults applied."""
+
+    id: uuid.UUID
+    inci_name: str
+    display_name: str
+    function: str
+    safety_score: int | None
+    banned_in_eu: bool
+    exclusion_groups: tuple[str, ...]
+    journey_avoid: bool
+    avoid_reason: str | None
+    good_for: Mapping[str, float]
+    benefit: str
+    drawback: str
+
+
+@dataclass(frozen=True, slots=True)
+class LabelIngredient:
+    """One entry of a label. `facts` is None when the entry is unrecognized."""
+
+    raw_text: str
+    facts: IngredientFacts | None
+    is_corrected: bool
+    is_may_contain: bool
+
+
+class IngredientLibrary:
+    def __init__(self, ingredients: Iterable[IngredientFacts], aliases: Mapping[str, str]) -> None:
+        """`aliases` maps each alias to an INCI name."""
+        self.facts_by_inci_name = {facts.inci_name: facts for facts in ingredients}
+        self.facts_by_id = {facts.id: facts for facts in self.facts_by_inci_name.values()}
+        # Of two names with the same lookup key the later wins, so rated names go last.
+        inci_names = sorted(
+            self.facts_by_inci_name,
+            key=lambda name: (self.facts_by_inci_name[name].safety_score is not None, name),
+        )
+        self.names = {**aliases, **{name: name for name in inci_names}}
+
+    @functools.cached_property
+    def parser(self) -> LabelParser:
+        return LabelParser(self.names)
+
+    def list_facts(self, ingredient_ids: Iterable[uuid.UUID]) -> list[IngredientFacts]:
+        """Skip the ID of a deleted ingredient."""
+        return [self.facts_by_id[key] for key in ingredient_ids if key in self.facts_by_id]
+
+    def parse_label(self, text: str) -> list[LabelIngredient]:
+        """Return the entries in label order. A repeated ingredient keeps its first index."""
+        entries_by_name: dict[str, LabelIngredient] = {}
+        for entry in self.parser.parse(text):
+            facts = self.facts_by_inci_name.get(entry.inci_name or "")
+            entries_by_name.setdefault(
+                entry.inci_name or entry.raw_text,
+                LabelIngredient(entry.raw_text, facts, entry.is_corrected, entry.is_may_contain),
+            )
+        return list(entries_by_name.values())
+
+
+def build_ingredient_facts(ingredient: Ingredient) -> IngredientFacts:
+    defaults = ingredient.ingredient_class or IngredientClass(
+        benefit="", drawback="", journey_avoid=False, good_for={}
+    )
+    journey_avoid = (
+        defaults.journey_avoid if ingredient.journey_avoid is None else ingredient.journey_avoid
+    )
+    return IngredientFacts(
+        id=ingredient.id,
+        inci_name=ingredient.inci_name,
+        display_name=ingredient.common_name or ingredient.inci_name.capitalize(),
+        function=ingredient.function,
+        safety_score=ingredient.safety_score,
+        banned_in_eu=ingredient.banned_in_eu,
+        exclusion_groups=tuple(ingredient.exclusion_groups),
+        journey_avoid=journey_avoid,
+        avoid_reason=(ingredient.avoid_reason or defaults.avoid_reason) if journey_avoid else None,
+        good_for=defaults.good_for | ingredient.good_for,
+        benefit=defaults.benefit,
+        drawback=defaults.drawback,
+    )
+
+
+@functools.lru_cache(maxsize=1)
+def load_library(_version_token: uuid.UUID | None) -> IngredientLibrary:
+    ingredients = db.session.scalars(
+        sa.select(Ingredient).execution_options(populate_existing=True, yield_per=1000)
+    )
+    all_facts = [build_ingredient_facts(ingredient) for ingredient in ingredients]
+    aliases = db.session.execute(
+        sa.select(IngredientAlias.name, Ingredient.inci_name).join(IngredientAlias.ingredient)
+    )
+    return IngredientLibrary(all_facts, dict(aliases.tuples().all()))
+
+
+def get_library(*, lock: bool = False) -> IngredientLibrary:
+    """With `lock`, library edits wait for this transaction, so they see the rows that it derives."""
+    query = sa.select(IngredientLibraryVersion.token)
+    return load_library(db.session.scalar(query.with_for_update(read=True) if lock else query))
+
+
+def invalidate_library() -> None:
+    db.session.flush()
+    token = uuid.uuid4()
+    db.session.execute(
+        insert(IngredientLibraryVersion)
+        .values(id=VERSION_ROW_ID, token=token)
+        .on_conflict_do_update(index_elements=[IngredientLibraryVersion.id], set_={"token": token})
+    )

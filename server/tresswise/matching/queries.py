@@ -1,0 +1,86 @@
+"""SQL over `product_contributions` that ranks products for one user."""
+
+import uuid
+from collections.abc import Collection, Sequence
+
+import sqlalchemy as sa
+
+from tresswise.database import db
+from tresswise.matching.context import MatchContext
+from tresswise.matching.contributions import build_group_mask
+from tresswise.matching.models import product_contributions
+from tresswise.matching.scoring import build_score_expression
+from tresswise.products.models import ProductCategory, ProductIngredient
+
+columns = product_contributions.c
+
+# A label with an unrecognized entry might hide an avoided ingredient.
+IS_JOURNEY_APPROVED = (columns.journey_avoid_count == 0) & columns.is_fully_recognized
+
+
+def build_product_score(context: MatchContext) -> sa.ColumnElement[int]:
+    return build_score_expression(
+        [columns[value] for value in context.feature_values],
+        columns.journey_avoid_count if context.is_journey_active else sa.literal(0),
+    )
+
+
+def build_match_order(context: MatchContext) -> list[sa.ColumnElement]:
+    """Ties break on the product's ID, which is random."""
+    return [build_product_score(context).desc(), columns.product_id]
+
+
+def build_exclusion_conditions(context: MatchContext) -> list[sa.ColumnElement[bool]]:
+    """Each condition holds for a product with something that the user excludes."""
+    conditions: list[sa.ColumnElement[bool]] = []
+    if context.excluded_groups:
+        group_mask = build_group_mask(context.excluded_groups)
+        conditions.append(columns.exclusion_group_mask.bitwise_and(group_mask) != 0)
+    if context.excluded_ingredient_ids:
+        conditions.append(
+            sa.exists().where(
+                ProductIngredient.product_id == columns.product_id,
+                ProductIngredient.ingredient_id.in_(context.excluded_ingredient_ids),
+            )
+        )
+    return conditions
+
+
+def find_recommended_product_ids(
+    context: MatchContext,
+    categories: Sequence[ProductCategory],
+    *,
+    limit: int,
+    omitted_product_ids: Collection[uuid.UUID] = (),
+    is_journey_approved: bool = False,
+) -> list[uuid.UUID]:
+    """Return up to `limit` products on sale for each category, best match first.
+
+    Products with an excluded ingredient or one banned in the EU are never included.
+    """
+    requested = (
+        sa.func.unnest(sa.literal(list(categories), sa.ARRAY(sa.Text)))
+        .table_valued("category")
+        .render_derived()
+    )
+    best_in_category = (
+        sa.select(columns.product_id, build_product_score(context).label("score"))
+        .where(
+            columns.category == requested.c.category,
+            columns.is_listed,
+            columns.price_minor.is_not(None),
+            ~columns.is_banned_in_eu,
+            columns.product_id.not_in(omitted_product_ids),
+            IS_JOURNEY_APPROVED if is_journey_approved else sa.true(),
+            *(~condition for condition in build_exclusion_conditions(context)),
+        )
+        .order_by(*build_match_order(context))
+        .limit(limit)
+        .lateral()
+    )
+    query = (
+        sa.select(best_in_category.c.product_id)
+        .select_from(requested.join(best_in_category, sa.true()))
+        .order_by(best_in_category.c.score.desc(), best_in_category.c.product_id)
+    )
+    return list(db.session.scalars(query))

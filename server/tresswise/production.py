@@ -1,0 +1,49 @@
+"""The production entry point: real services, configured by environment variables."""
+
+import os
+from collections.abc import Mapping
+from pathlib import Path
+
+from flask import Flask
+
+from tresswise import app as app_factory
+from tresswise.config import ConfigurationError, load_config, require_variable
+from tresswise.mail.mailer import SmtpMailer
+from tresswise.media.stores import DiskMediaStore, MediaStore, S3MediaStore
+from tresswise.scans.analysis.onnx_analyzer import OnnxScanAnalyzer
+from tresswise.services import Services
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+PLACEHOLDER_WORDS = ("insecure", "change", "example", "secret")
+
+
+def validate_secret(name: str, value: str) -> None:
+    if (
+        len(value) < MIN_SECRET_LENGTH
+        or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS
+        or any(word in value.lower() for word in PLACEHOLDER_WORDS)
+    ):
+        raise ConfigurationError(
+            f"{name} must be a random value of at least {MIN_SECRET_LENGTH} characters; "
+            "generate one with `openssl rand -hex 32`"
+        )
+
+
+def create_media_store(environ: Mapping[str, str]) -> MediaStore:
+    if bucket := environ.get("MEDIA_S3_BUCKET"):
+        return S3MediaStore(bucket, endpoint_url=environ.get("MEDIA_S3_ENDPOINT_URL"))
+    return DiskMediaStore(Path(require_variable(environ, "MEDIA_DIRECTORY")))
+
+
+def create_app(environ: Mapping[str, str] = os.environ) -> Flask:
+    config = load_config(environ)
+    validate_secret("SECRET_KEY", config["SECRET_KEY"])
+    services = Services(
+        mailer=SmtpMailer(
+            require_variable(environ, "SMTP_URL"), sender=require_variable(environ, "MAIL_SENDER")
+        ),
+        media_store=create_media_store(environ),
+        scan_analyzer=OnnxScanAnalyzer(),
+    )
+    return app_factory.create_app(config, services)

@@ -1,0 +1,20 @@
+"""The external systems that an entry point passes to `create_app`."""
+
+from dataclasses import dataclass
+
+from flask import current_app
+
+from tresswise.mail.mailer import Mailer
+from tresswise.media.stores import MediaStore
+from tresswise.scans.analysis.interface import ScanAnalyzer
+
+
+@dataclass
+class Services:
+    mailer: Mailer
+    media_store: MediaStore
+    scan_analyzer: ScanAnalyzer
+
+
+def get_services() -> Services:
+    return current_app.extensions["services"]
