@@ -9,10 +9,10 @@ from flask.cli import AppGroup
 from tresswise.scans.analysis.interface import ScanRejectedError, UnreadablePhotoError
 from tresswise.scans.analysis.onnx_analyzer import OnnxScanAnalyzer
 
-scans_cli = AppGroup("scans", help="Hair scans.")
+cli = AppGroup("scans", help="Hair scans.")
 
 
-@scans_cli.command("analyze", with_appcontext=False)
+@cli.command("analyze", with_appcontext=False)
 @click.argument(
     "photo_paths",
     metavar="PHOTO...",

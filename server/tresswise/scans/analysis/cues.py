@@ -16,6 +16,8 @@ PATCH_SIZE = 96
 FINE_SIGMA = 1.0
 COARSE_SIGMA = 2.0
 ORIENTATION_SIGMA = 0.04 * PATCH_SIZE
+# Keeps the logarithm from amplifying noise in shadows.
+SHADOW_OFFSET = 0.5
 EPSILON = 1e-9
 
 
@@ -44,8 +46,9 @@ def measure_cues(image: Image.Image, mask: np.ndarray) -> HairCues:
     def average(values: np.ndarray) -> float:
         return float(np.average(values, weights=weights))
 
-    # The logarithm gives dark and fair hair the same gradients for the same relative contrast.
-    log_luma = np.log(luma + 0.08)
+    # Dark and fair hair get the same gradients from the same relative contrast.
+    lightness = average(luma)
+    log_luma = np.log(luma / (lightness + EPSILON) + SHADOW_OFFSET)
     fine = _compute_gradients(log_luma, FINE_SIGMA)
     coarse = _compute_gradients(log_luma, COARSE_SIGMA)
     # Doubling a gradient's angle makes both sides of a strand agree on its direction.
@@ -58,7 +61,7 @@ def measure_cues(image: Image.Image, mask: np.ndarray) -> HairCues:
         coherence=average(np.abs(local_orientations) / local_strengths),
         ridge_width=math.log(average(np.abs(coarse)) / fine_strength + EPSILON),
         frizz=average(crossing * np.abs(fine)) / (2 * fine_strength),
-        lightness=average(luma),
+        lightness=lightness,
     )
 
 
