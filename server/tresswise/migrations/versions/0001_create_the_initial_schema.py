@@ -159,6 +159,7 @@ def upgrade() -> None:
     op.create_table(
         "hair_scans",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
         sa.Column(
             "curl_pattern",
             sa.Enum(
@@ -198,6 +199,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_hair_scans_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_hair_scans")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_hair_scans_user_id_idempotency_key")
+        ),
     )
     op.create_index(op.f("ix_hair_scans_user_id"), "hair_scans", ["user_id"], unique=False)
     op.create_table(
