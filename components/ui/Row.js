@@ -43,6 +43,7 @@ export function Row({
   leading,
   trailing,
   style,
+  children,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
@@ -58,6 +59,7 @@ export function Row({
           {title}
         </Text>
         {subtitle ? <Text variant='caption'>{subtitle}</Text> : null}
+        {children}
       </View>
       {value ? (
         <Text

@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { Card, Divider } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceGroup } from './ChoiceGroup';
+export { DebouncedSearchField } from './DebouncedSearchField';
 export { Dialog } from './Dialog';
 export { EmptyState, ErrorState, OfflineState } from './EmptyState';
 export { FadeIn } from './FadeIn';
