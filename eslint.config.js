@@ -46,7 +46,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['e2e/**', 'scripts/**', '**/*.config.js'],
+    files: ['dev/start.js', 'e2e/**', 'scripts/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -49,9 +49,13 @@ export function createApiClient({
   }
 
   // Refresh tokens rotate, so concurrent requests must share one refresh.
-  function refreshTokens(refreshToken) {
+  function refreshTokens({ refreshToken, refreshKey }) {
     pendingRefresh ??= sendRequest(
-      { method: 'post', url: '/auth/refresh' },
+      {
+        method: 'post',
+        url: '/auth/refresh',
+        headers: { 'Idempotency-Key': refreshKey },
+      },
       refreshToken
     )
       .then(onTokensRefreshed)
@@ -63,9 +67,8 @@ export function createApiClient({
 
   async function retryWithNewToken(config, refusedToken) {
     try {
-      const { accessToken, refreshToken } = getTokens();
-      if (accessToken === refusedToken) {
-        await refreshTokens(refreshToken);
+      if (getTokens().accessToken === refusedToken) {
+        await refreshTokens(getTokens());
       }
       return await sendRequest(config, getTokens()?.accessToken);
     } catch (error) {

@@ -6,6 +6,10 @@ import { startQueryPersistence } from './queryPersistence';
 
 const ONBOARDING_KEY = 'hasCompletedOnboarding';
 
+function createCredentials(accountId, { accessToken, refreshToken }) {
+  return { accountId, accessToken, refreshToken, refreshKey: randomUUID() };
+}
+
 async function loadStoredState({ keyValueStorage, tokenStore }) {
   try {
     if (!(await keyValueStorage.getItem(ONBOARDING_KEY))) {
@@ -51,10 +55,10 @@ export async function openSession(deviceServices, onSessionExpired) {
     onSessionExpired,
   });
 
-  async function saveRefreshedTokens({ accessToken, refreshToken }) {
+  async function saveRefreshedTokens(tokens) {
     // The user may have signed out while the refresh was in flight.
     if (credentials) {
-      credentials = { ...credentials, accessToken, refreshToken };
+      credentials = createCredentials(credentials.accountId, tokens);
       await tokenStore.save(credentials);
     }
   }
@@ -64,8 +68,8 @@ export async function openSession(deviceServices, onSessionExpired) {
     hasCompletedOnboarding = true;
   }
 
-  async function signIn({ accessToken, refreshToken, user }) {
-    const newCredentials = { accountId: user.id, accessToken, refreshToken };
+  async function signIn({ user, ...tokens }) {
+    const newCredentials = createCredentials(user.id, tokens);
     await completeOnboarding();
     await tokenStore.save(newCredentials);
     await persistence.destroy();

@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useStyles } from '../../hooks/useStyles';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, sizes } from '../../theme';
 import { Touchable } from '../ui';
 import { CurlsArt, JourneyArt, MatchArt } from './IntroArt';
 import { IntroCard } from './IntroCard';
@@ -54,6 +54,7 @@ export function IntroCarousel() {
     <View style={styles.carousel}>
       <ScrollView
         ref={scrollRef}
+        testID='intro-cards'
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -7,6 +7,8 @@ const STORAGE_KEY = 'credentials';
  * @property {string} accountId
  * @property {string} accessToken
  * @property {string} refreshToken
+ * @property {string} refreshKey The Idempotency-Key for `refreshToken`, which
+ *   lets a refresh whose response was lost be repeated later.
  */
 
 export const tokenStore = {

@@ -28,6 +28,7 @@ function parseRequest({ method, url, params, data, headers }) {
       ...params,
     },
     body: typeof data === 'string' ? JSON.parse(data) : data,
+    headers,
     token: headers.Authorization?.replace('Bearer ', ''),
   };
 }

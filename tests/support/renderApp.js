@@ -20,6 +20,7 @@ export const TEST_CREDENTIALS = {
   accountId: TEST_ACCOUNT.id,
   accessToken: 'access-1',
   refreshToken: 'refresh-1',
+  refreshKey: 'key-1',
 };
 
 let currentApi;
