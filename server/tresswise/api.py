@@ -21,7 +21,7 @@ class ArgumentParser(FlaskParser):
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
         (field_messages,) = error.messages_dict.values()
-        raise InvalidFieldsError(dict(field_messages))  # type: ignore[arg-type]
+        raise InvalidFieldsError(dict(field_messages))
 
 
 class Blueprint(flask_smorest.Blueprint):

@@ -116,7 +116,7 @@ def load_library(_version_token: uuid.UUID | None) -> IngredientLibrary:
 
 
 def get_library(*, lock: bool = False) -> IngredientLibrary:
-    """With `lock`, library edits wait for this transaction, so they see the rows that it derives."""
+    """With `lock`, library edits wait for this transaction, so they see the rows it derives."""
     query = sa.select(IngredientLibraryVersion.token)
     return load_library(db.session.scalar(query.with_for_update(read=True) if lock else query))
 
