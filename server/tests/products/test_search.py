@@ -36,6 +36,6 @@ def test_reply_names_the_corrected_spelling(guest_client):
     assert guest_client.get("/products?search=conditoner").json["correctedSearch"] == "conditioner"
 
 
-@pytest.mark.parametrize("search", ["toothpaste", "a%n", "' OR 1=1 --"])
+@pytest.mark.parametrize("search", ["toothpaste", "cr%me", "' OR 1=1 --"])
 def test_unrelated_text_finds_nothing(guest_client, search):
     assert list_product_names(guest_client, search=search) == []
