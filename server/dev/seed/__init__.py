@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 
+from dev.seed.hair_profile import seed_hair_profile
 from dev.test_logins import SHOPPER_EMAIL
 from tresswise.accounts.models import User
 from tresswise.database import db
@@ -17,4 +18,5 @@ def seed_database_once() -> None:
     shopper = User(email=SHOPPER_EMAIL, display_name="Amara", chemically_treated=False)
     db.session.add(shopper)
     db.session.flush()
+    seed_hair_profile(shopper)
     db.session.commit()

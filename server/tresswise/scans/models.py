@@ -55,7 +55,9 @@ class ScanPhoto(Model):
 
 class HairScan(IdMixin, UserOwnedMixin, CreatedAtMixin, Model):
     __tablename__ = "hair_scans"
+    __table_args__ = (sa.UniqueConstraint("user_id", "idempotency_key"),)
 
+    idempotency_key: Mapped[uuid.UUID | None]
     # The analyzer's values, until the user corrects them.
     curl_pattern: Mapped[CurlPattern]
     thickness: Mapped[Thickness]

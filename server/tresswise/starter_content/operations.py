@@ -1,5 +1,7 @@
+from tresswise.starter_content.feature_guide_loader import load_feature_guides
 from tresswise.starter_content.ingredient_loader import load_ingredients
 
 
 def load_starter_content() -> None:
     load_ingredients()
+    load_feature_guides()
