@@ -1,7 +1,9 @@
 from tresswise.starter_content.feature_guide_loader import load_feature_guides
 from tresswise.starter_content.ingredient_loader import load_ingredients
+from tresswise.starter_content.routine_loader import load_routine_advice
 
 
 def load_starter_content() -> None:
     load_ingredients()
     load_feature_guides()
+    load_routine_advice()
