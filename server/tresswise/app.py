@@ -28,6 +28,7 @@ FEATURE_PACKAGES = [
     "auth",
     "exclusions",
     "health",
+    "imports",
     "ingredients",
     "journeys",
     "labels",

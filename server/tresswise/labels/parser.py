@@ -12,7 +12,7 @@ from tresswise.labels.fragments import (
     remove_headings,
     split_fragments,
 )
-from tresswise.labels.normalization import split_words
+from tresswise.labels.normalization import join_words, split_words
 from tresswise.labels.prose import Candidate, remove_prose
 from tresswise.labels.segmentation import split_names
 from tresswise.labels.vocabulary import REMARK, NameMatch, Vocabulary
@@ -39,8 +39,15 @@ class LabelEntry:
 
 class LabelParser:
     def __init__(self, names: Mapping[str, str]) -> None:
-        """`names` maps every INCI name and alias to its canonical INCI name."""
+        """`names` maps every INCI name and alias to its canonical INCI name.
+
+        Of two names that differ only in case, spacing or punctuation, the later one wins.
+        """
         self._vocabulary = Vocabulary(names)
+
+    def has_name(self, name: str) -> bool:
+        """Return whether `name` is a known name, alias or regular variant of one."""
+        return join_words(split_words(name)) in self._vocabulary.inci_names_by_key
 
     def parse(self, text: str) -> list[LabelEntry]:
         """Return the entries in label order. A repeated ingredient keeps its first index."""

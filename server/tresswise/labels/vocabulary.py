@@ -72,7 +72,7 @@ class Vocabulary:
         )
 
     def _add_name(self, words: list[str], inci_name: str) -> None:
-        self.inci_names_by_key.setdefault(join_words(words), inci_name)
+        self.inci_names_by_key[join_words(words)] = inci_name
         self._words_by_inci_name[inci_name].update(words)
         self._word_counts.update(words)
         self._first_word_counts[words[0]] += 1
@@ -82,7 +82,7 @@ class Vocabulary:
             if len(plant_words) > 1:
                 self._oils_by_plant[join_words(plant_words)].add(inci_name)
         for variant in generate_variants(" ".join(words)):
-            self._variants.setdefault(join_words(variant.split()), inci_name)
+            self._variants[join_words(variant.split())] = inci_name
 
     def can_precede(self, word: str) -> bool:
         """Return whether some name has another word after `word`."""
