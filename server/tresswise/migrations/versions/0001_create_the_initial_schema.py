@@ -244,6 +244,41 @@ def upgrade() -> None:
         op.f("ix_hair_test_results_user_id"), "hair_test_results", ["user_id"], unique=False
     )
     op.create_table(
+        "import_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "checking",
+                "checked",
+                "importing",
+                "completed",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("notes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("unchanged_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"], ["users.id"], name=op.f("fk_import_jobs_editor_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
+    )
+    op.create_index(op.f("ix_import_jobs_editor_id"), "import_jobs", ["editor_id"], unique=False)
+    op.create_table(
         "ingredients",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("inci_name", sa.Text(), nullable=False),
@@ -458,6 +493,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_hair_profiles_scan_id"), "hair_profiles", ["scan_id"], unique=False)
     op.create_index(op.f("ix_hair_profiles_user_id"), "hair_profiles", ["user_id"], unique=False)
+    op.create_table(
+        "import_batches",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_index", sa.Integer(), nullable=False),
+        sa.Column("rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"],
+            ["import_jobs.id"],
+            name=op.f("fk_import_batches_job_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("job_id", "batch_index", name=op.f("pk_import_batches")),
+    )
+    op.create_table(
+        "import_issues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("is_warning", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["import_jobs.id"], name=op.f("fk_import_issues_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_issues")),
+    )
+    op.create_index(
+        op.f("ix_import_issues_job_id_is_warning_row_number"),
+        "import_issues",
+        ["job_id", "is_warning", "row_number"],
+        unique=False,
+    )
     op.create_table(
         "ingredient_aliases",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -751,6 +817,9 @@ def downgrade() -> None:
     op.drop_table("journey_check_ins")
     op.drop_index(op.f("ix_ingredient_aliases_ingredient_id"), table_name="ingredient_aliases")
     op.drop_table("ingredient_aliases")
+    op.drop_index(op.f("ix_import_issues_job_id_is_warning_row_number"), table_name="import_issues")
+    op.drop_table("import_issues")
+    op.drop_table("import_batches")
     op.drop_index(op.f("ix_hair_profiles_user_id"), table_name="hair_profiles")
     op.drop_index(op.f("ix_hair_profiles_scan_id"), table_name="hair_profiles")
     op.drop_table("hair_profiles")
@@ -772,6 +841,8 @@ def downgrade() -> None:
     op.drop_table("journeys")
     op.drop_index(op.f("ix_ingredients_class_id"), table_name="ingredients")
     op.drop_table("ingredients")
+    op.drop_index(op.f("ix_import_jobs_editor_id"), table_name="import_jobs")
+    op.drop_table("import_jobs")
     op.drop_index(op.f("ix_hair_test_results_user_id"), table_name="hair_test_results")
     op.drop_table("hair_test_results")
     op.drop_index(op.f("ix_hair_scans_user_id"), table_name="hair_scans")
