@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
@@ -13,6 +14,10 @@ const {
 } = require('./e2e/support/environment');
 
 const STARTUP_TIMEOUT_MS = 600_000;
+const API_LOG_PATH = path.join(WORK_DIRECTORY, 'api.log');
+const WORKER_LOG_PATH = path.join(WORK_DIRECTORY, 'worker.log');
+
+fs.mkdirSync(WORK_DIRECTORY, { recursive: true });
 
 const exportPreviewCommand = `expo export --platform web --no-minify --output-dir "${PREVIEW_DIRECTORY}" -- dev`;
 const servePreviewCommand = `serve --single --no-request-logging --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT} "${PREVIEW_DIRECTORY}"`;
@@ -48,7 +53,7 @@ module.exports = defineConfig({
   webServer: [
     {
       name: 'api',
-      command: `poetry run python -m dev.prepare --reset && poetry run flask --app dev.e2e_app run --port ${API_PORT}`,
+      command: `poetry run python -m dev.prepare --reset && poetry run flask --app dev.e2e_app run --port ${API_PORT} 2> "${API_LOG_PATH}"`,
       cwd: 'server',
       env: SERVER_ENVIRONMENT,
       url: `${API_URL}/ready`,
@@ -56,8 +61,7 @@ module.exports = defineConfig({
     },
     {
       name: 'worker',
-      command:
-        'poetry run celery --app dev.worker worker --pool solo --without-mingle --loglevel error',
+      command: `poetry run celery --app dev.worker worker --pool solo --without-mingle 2> "${WORKER_LOG_PATH}"`,
       cwd: 'server',
       env: SERVER_ENVIRONMENT,
     },

@@ -9,7 +9,7 @@ import { AuthProvider } from '../contexts/AuthContext';
 import { ThemeProvider } from '../contexts/ThemeContext';
 import { fontSources } from '../theme/fonts';
 
-export { CrashScreen as ErrorBoundary } from '../components/root/CrashScreen';
+export { RootErrorBoundary as ErrorBoundary } from '../components/root/CrashScreen';
 
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(fontSources);

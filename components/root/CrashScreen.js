@@ -7,20 +7,7 @@ import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import { EmptyState } from '../ui';
 
-/** The root error boundary. It renders outside the root layout's providers. */
-export function CrashScreen({ retry }) {
-  useEffect(() => {
-    SplashScreen.hide();
-  }, []);
-
-  return (
-    <ThemeProvider>
-      <CrashMessage onRestart={retry} />
-    </ThemeProvider>
-  );
-}
-
-function CrashMessage({ onRestart }) {
+export function CrashScreen({ onRestart }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -29,12 +16,25 @@ function CrashMessage({ onRestart }) {
         <EmptyState
           illustration='error'
           title='Something got tangled'
-          message='Tresswise hit a problem. Everything you saved is still here.'
+          message='Tresswise hit a problem. Everything you saved is still in your account.'
           actionLabel='Start again'
           onActionPress={onRestart}
         />
       </ScrollView>
     </SafeAreaView>
+  );
+}
+
+/** Shown when the root layout itself fails, so outside its providers. */
+export function RootErrorBoundary({ retry }) {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <ThemeProvider>
+      <CrashScreen onRestart={retry} />
+    </ThemeProvider>
   );
 }
 

@@ -13,6 +13,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { resetToRoute } from '../../utils/navigation';
 import { showToast } from '../ui';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 function createNavigationTheme(colors, isDark) {
   const theme = isDark ? DarkTheme : DefaultTheme;
@@ -50,7 +51,12 @@ export function RootStack() {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        )}
+      />
     </NavigationThemeProvider>
   );
 }
