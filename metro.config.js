@@ -7,5 +7,7 @@ config.resolver.blockList = [
   ...config.resolver.blockList,
   ...excludedPathPatterns,
 ];
+// A production build inlines the API address into cached transforms.
+config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL}`;
 
 module.exports = config;

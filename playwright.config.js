@@ -47,7 +47,10 @@ module.exports = defineConfig({
     {
       name: 'screenshots',
       testDir: './e2e/screenshots',
-      use: { deviceScaleFactor: 2 },
+      use: {
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
     },
   ],
   webServer: [

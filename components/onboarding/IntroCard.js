@@ -7,6 +7,7 @@ import { Text } from '../ui';
 import { ART_SIZE } from './IntroArt';
 
 const SHORT_SCREEN_HEIGHT = 640;
+const HALO_DIAMETERS = [300, 390, 480];
 
 export function IntroCard({ Art, overline, title, description, width }) {
   const styles = useStyles(createStyles);
@@ -23,6 +24,12 @@ export function IntroCard({ Art, overline, title, description, width }) {
     <ScrollView style={{ width }} contentContainerStyle={styles.card}>
       <View aria-hidden style={styles.panel} onLayout={fitArt}>
         <View style={[styles.art, { transform: [{ scale: artScale }] }]}>
+          {HALO_DIAMETERS.map(diameter => (
+            <View
+              key={diameter}
+              style={[styles.halo, { width: diameter, height: diameter }]}
+            />
+          ))}
           <Art />
         </View>
       </View>
@@ -64,6 +71,13 @@ const createStyles = ({ colors }) => ({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  halo: {
+    position: 'absolute',
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.actionPrimary,
+    opacity: 0.16,
   },
   copy: { alignItems: 'center', gap: spacing.sm },
 });

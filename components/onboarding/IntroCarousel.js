@@ -11,24 +11,24 @@ import { IntroCard } from './IntroCard';
 const CARDS = [
   {
     Art: CurlsArt,
-    overline: 'Scan',
+    overline: 'Hair scan',
     title: 'Get to know your hair',
     description:
       'A quick photo and three simple tests show what your hair is like and what it needs.',
   },
   {
     Art: MatchArt,
-    overline: 'Match',
+    overline: 'Your matches',
     title: 'Find what suits it',
     description:
-      'Every product is scored on its ingredients, for your hair. No brand can pay to rank higher.',
+      'Products are scored on their ingredients. No brand can pay to rank higher.',
   },
   {
     Art: JourneyArt,
-    overline: 'Care',
+    overline: 'Natural Hair Journey',
     title: 'Let it be itself',
     description:
-      'Take ninety days away from drying ingredients, and finish what you own before you buy more.',
+      'Take a ninety-day break from drying ingredients, and see what changes.',
   },
 ];
 

@@ -61,5 +61,9 @@ const createStyles = ({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl },
+  actions: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -81,7 +81,7 @@ export function CodeStep({ sentCode, onCodeSent, onSignedIn, onChangeEmail }) {
       <PageHeading
         overline='Almost there'
         title='Check your inbox'
-        description={`Enter the code we sent to ${email}. It works for ten minutes.`}
+        description={`We sent a code to ${email}. It works for ten minutes.`}
       />
       <CodeInput
         value={code}

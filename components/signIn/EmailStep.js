@@ -62,7 +62,7 @@ export function EmailStep({ sentCode, onCodeSent, onCodeReused }) {
       <PageHeading
         overline='Welcome'
         title="What's your email?"
-        description="We'll send you a six-digit code, so there's no password to remember. New here? The same code creates your account."
+        description="We'll send a code that signs you in or creates your account."
       />
       <FormTextField
         control={control}
