@@ -1,5 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { ApiError } from './apiError';
 
@@ -10,6 +14,22 @@ const JPEG_QUALITIES = [0.9, 0.75, 0.5];
 /** Resolves to the URI of a gallery photo, or null if the user cancels. */
 export async function pickPhoto() {
   const { canceled, assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+  });
+  return canceled ? null : assets[0].uri;
+}
+
+/** Resolves to the URI of a new photo, or null if the user cancels. */
+export async function takePhoto() {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) {
+    throw new ApiError({
+      code: 'camera_denied',
+      message:
+        'Tresswise has no camera access. Allow it in Settings, or pick a photo from your gallery.',
+    });
+  }
+  const { canceled, assets } = await launchCameraAsync({
     mediaTypes: ['images'],
   });
   return canceled ? null : assets[0].uri;

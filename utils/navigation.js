@@ -19,3 +19,11 @@ export function leaveSignInFlow(origin) {
     resetToRoute('/home');
   }
 }
+
+/** Shows the shelf, from a tab or from any screen above the tabs. */
+export function openShelf() {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.navigate('/my-hair?segment=shelf');
+}

@@ -11,6 +11,8 @@ export function Stepper({
   value,
   minimum,
   maximum,
+  step = 1,
+  unit = '',
   onChange,
   disabled = false,
 }) {
@@ -28,23 +30,23 @@ export function Stepper({
         label={`Decrease ${label}`}
         variant='plain'
         disabled={disabled || value <= minimum}
-        onPress={() => changeValue(value - 1)}
+        onPress={() => changeValue(value - step)}
       />
       <Text
         variant='bodyStrong'
         align='center'
-        aria-label={`${label}: ${value}`}
+        aria-label={`${label}: ${value}${unit}`}
         aria-live='polite'
         style={styles.value}
       >
-        {value}
+        {`${value}${unit}`}
       </Text>
       <IconButton
         icon='add'
         label={`Increase ${label}`}
         variant='plain'
         disabled={disabled || value >= maximum}
-        onPress={() => changeValue(value + 1)}
+        onPress={() => changeValue(value + step)}
       />
     </View>
   );

@@ -28,5 +28,6 @@ export { Stepper } from './Stepper';
 export { createTabIcon, TabBar, TabScreenProvider } from './TabBar';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
+export { TimelineEntry } from './TimelineEntry';
 export { showErrorToast, showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';

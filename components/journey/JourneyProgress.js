@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { formatCount } from '../../utils/formatCount';
+import { Text } from '../ui';
+import { JourneyRing } from '../visuals';
+
+const JOURNEY_DAY_COUNT = 90;
+
+function describeJourney({ status, dayCount, startedAt, completedAt }) {
+  if (status === 'paused') {
+    return {
+      title: 'Journey paused',
+      message: 'Your day count is waiting, and matches are back to normal.',
+    };
+  }
+  if (status === 'completed') {
+    return {
+      title: 'Journey complete',
+      message: `${formatDate(startedAt)} to ${formatDate(completedAt)}. Keep whatever worked for your hair.`,
+    };
+  }
+  return {
+    title: dayCount === 0 ? 'Your Journey starts today' : 'Your Journey',
+    message: `Started ${formatDate(startedAt)} · ${formatCount(JOURNEY_DAY_COUNT - dayCount, 'day')} to go`,
+  };
+}
+
+export function JourneyProgress({ journey }) {
+  const { status, dayCount, checkIns } = journey;
+  const { title, message } = describeJourney(journey);
+
+  return (
+    <View style={styles.progress}>
+      <JourneyRing
+        dayCount={dayCount}
+        status={status}
+        checkInDays={checkIns.map(checkIn => checkIn.dayCount)}
+      >
+        <Text
+          variant='overline'
+          color={status === 'paused' ? 'contentTertiary' : 'contentAccent'}
+          allowFontScaling={false}
+        >
+          Day
+        </Text>
+        <Text variant='score' allowFontScaling={false} style={styles.count}>
+          {dayCount}
+        </Text>
+        <Text variant='caption' allowFontScaling={false}>
+          {`of ${JOURNEY_DAY_COUNT}`}
+        </Text>
+      </JourneyRing>
+      <Text variant='title' role='heading' align='center' style={styles.title}>
+        {title}
+      </Text>
+      <Text variant='detail' color='contentTertiary' align='center'>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { alignItems: 'center', gap: spacing.xxs },
+  count: { fontSize: 52, lineHeight: 58 },
+  title: { marginTop: spacing.sm },
+});

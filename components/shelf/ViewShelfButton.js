@@ -1,0 +1,15 @@
+import { openShelf } from '../../utils/navigation';
+import { Button } from '../ui';
+
+/** Replaces a button that has put something on the shelf. */
+export function ViewShelfButton(buttonProps) {
+  return (
+    <Button
+      variant='secondary'
+      icon='checkmark-circle'
+      label='View on your shelf'
+      onPress={openShelf}
+      {...buttonProps}
+    />
+  );
+}
