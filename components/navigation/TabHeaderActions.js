@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 
+import { CartButton } from '../cart/CartButton';
 import { HeaderButton } from '../ui';
 
 export function TabHeaderActions() {
   return (
-    <HeaderButton
-      icon='settings-outline'
-      label='Settings'
-      onPress={() => router.push('/settings')}
-    />
+    <>
+      <CartButton />
+      <HeaderButton
+        icon='settings-outline'
+        label='Settings'
+        onPress={() => router.push('/settings')}
+      />
+    </>
   );
 }

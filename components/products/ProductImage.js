@@ -6,13 +6,16 @@ import { lightColors } from '../../theme/colors';
 import { MediaImage } from '../media/MediaImage';
 import { ProductArt } from '../visuals';
 
-/** The product's photo, or drawn packaging. It fills the width without `size`. */
-export function ProductImage({ product, size, style }) {
+/**
+ * The product's photo, or drawn packaging. Without `size` it fills the width,
+ * as a square unless `height` is given.
+ */
+export function ProductImage({ product, size, height, style }) {
   const { image, category, brand, name } = product;
   const [failedUrl, setFailedUrl] = useState(null);
   const frameStyle = size
-    ? { width: size, borderRadius: radii.input }
-    : styles.fullWidth;
+    ? { width: size, height: size, borderRadius: radii.input }
+    : [styles.fullWidth, height ? { height } : styles.square];
 
   return (
     <View style={[styles.frame, frameStyle, style]}>
@@ -24,14 +27,15 @@ export function ProductImage({ product, size, style }) {
           style={styles.photo}
         />
       ) : (
-        <ProductArt category={category} brand={brand} name={name} />
+        <ProductArt category={category} brand={brand} name={name} size='100%' />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, overflow: 'hidden' },
+  frame: { overflow: 'hidden' },
+  square: { aspectRatio: 1 },
   fullWidth: { width: '100%' },
   // Product photos are shot on white, also for the dark theme.
   photo: { flex: 1, backgroundColor: lightColors.surfaceRaised },

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 
-const JOURNEY_DAYS = 90;
+export const JOURNEY_DAYS = 90;
 const DAYS_PER_WEEK = 7;
 const VIEW_SIZE = 220;
 const CENTER = VIEW_SIZE / 2;

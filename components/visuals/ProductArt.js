@@ -11,6 +11,9 @@ import { PACKAGING_SHAPES } from './packaging/packagingShapes';
 
 const PALETTES = Object.values(brandPalettes);
 
+// The backdrop runs past the square canvas, to fill a wider frame.
+const BLEED = 400;
+
 const BACKDROP_SHAPES = [
   'M34 162V98a66 66 0 0 1 132 0v64Z',
   'M100 30a66 66 0 1 0 0.1 0Z',
@@ -52,7 +55,8 @@ export const ProductArt = memo(function ProductArt({
       style={[!size && styles.fullWidth, style]}
     >
       <Rect
-        width={200}
+        x={-BLEED}
+        width={200 + 2 * BLEED}
         height={200}
         fill={isDark ? palette.darkBackdrop : palette.lightBackdrop}
       />
@@ -62,8 +66,9 @@ export const ProductArt = memo(function ProductArt({
         opacity={isDark ? 0.08 : 0.45}
       />
       <Rect
+        x={-BLEED}
         y={162}
-        width={200}
+        width={200 + 2 * BLEED}
         height={38}
         fill={palette.soft}
         opacity={isDark ? 0.06 : 0.4}

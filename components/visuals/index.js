@@ -2,7 +2,7 @@ export { BottleGauge } from './BottleGauge';
 export { BrandMark } from './BrandMark';
 export { CurlDrawing } from './CurlDrawing';
 export { Illustration, TestIllustration } from './Illustration';
-export { JourneyRing } from './JourneyRing';
+export { JOURNEY_DAYS, JourneyRing } from './JourneyRing';
 export { describeMatch, MatchRing } from './MatchRing';
 export { ProductArt } from './ProductArt';
 export { ProgressRing } from './ProgressRing';

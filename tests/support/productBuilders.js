@@ -55,8 +55,15 @@ export function buildMatch(overrides) {
     profileVersion: 1,
     isLowerConfidence: false,
     unknownFeatures: [],
-    positiveReasons: [{ ingredientId: 'glycerin', text: 'Glycerin suits coily hair.' }],
-    negativeReasons: [{ ingredientId: 'shea', text: 'Shea butter can feel heavy on fine strands.' }],
+    positiveReasons: [
+      { ingredientId: 'glycerin', text: 'Glycerin suits coily hair.' },
+    ],
+    negativeReasons: [
+      {
+        ingredientId: 'shea',
+        text: 'Shea butter can feel heavy on fine strands.',
+      },
+    ],
     journeyDeductionPoints: 0,
     ...overrides,
   };
@@ -100,7 +107,12 @@ export function buildIngredient(overrides) {
     explanation: 'Smells of citrus peel.',
     avoidReason: null,
     exclusionGroups: ['fragrance'],
-    safetyBasis: { key: 'declared_allergen', score: 5, title: 'Declared allergen', description: 'Must be named on EU labels.' },
+    safetyBasis: {
+      key: 'declared_allergen',
+      score: 5,
+      title: 'Declared allergen',
+      description: 'Must be named on EU labels.',
+    },
     goodFor: {},
     review: null,
     classReview: null,

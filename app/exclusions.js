@@ -1,0 +1,1 @@
+export { ExclusionsScreen as default } from '../components/exclusions/ExclusionsScreen';

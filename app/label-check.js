@@ -1,0 +1,1 @@
+export { LabelCheckScreen as default } from '../components/labelCheck/LabelCheckScreen';

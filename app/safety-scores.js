@@ -1,0 +1,1 @@
+export { SafetyScoresScreen as default } from '../components/ingredients/SafetyScoresScreen';

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCatalog } from '../../hooks/useProducts';
+import { spacing } from '../../theme';
+import { getCategoryPluralLabel } from '../../utils/productCategories';
+import { formatProductPrice } from '../../utils/productText';
+import { ProductRow } from '../products/ProductRow';
+import {
+  Card,
+  DebouncedSearchField,
+  EmptyState,
+  ListScreen,
+  PageHeading,
+  SkeletonList,
+} from '../ui';
+import { MatchRing } from '../visuals';
+
+/** Suggests products of the same category; a search covers the whole catalog. */
+export function ProductPicker({ product, onSelect }) {
+  const [search, setSearch] = useState('');
+  const query = useCatalog(
+    search ? { search } : { category: product.category }
+  );
+  const candidates = query.data?.products.filter(({ id }) => id !== product.id);
+
+  function renderCandidate({ item }) {
+    return (
+      <Card style={styles.card}>
+        <ProductRow
+          product={item}
+          subtitle={formatProductPrice(item)}
+          trailing={
+            item.match && (
+              <MatchRing
+                score={item.match.score}
+                isLowerConfidence={item.match.isLowerConfidence}
+              />
+            )
+          }
+          onPress={() => onSelect(item)}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <ListScreen
+      title='Compare'
+      query={query}
+      data={candidates}
+      renderItem={renderCandidate}
+      keyExtractor={({ id }) => id}
+      header={
+        <>
+          <PageHeading
+            overline={getCategoryPluralLabel(product.category)}
+            title='Pick a second product'
+            description={`See it side by side with ${product.name}.`}
+          />
+          <DebouncedSearchField
+            placeholder='Search all products'
+            onSearch={setSearch}
+          />
+        </>
+      }
+      skeleton={<SkeletonList height={88} />}
+      empty={
+        <EmptyState
+          illustration='compare'
+          title='Nothing to compare'
+          message='Try another name or brand.'
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.md } });
