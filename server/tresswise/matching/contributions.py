@@ -8,7 +8,7 @@ from tresswise.ingredients.models import ExclusionGroup
 from tresswise.matching.features import FEATURE_VALUES
 
 # Ingredients are listed by falling concentration, so each weighs this share of the one before.
-WEIGHT_DECAY = 0.8
+WEIGHT_DECAY = 0.7
 # Contributions are stored as integers, in thousandths of a `good_for` unit.
 CONTRIBUTION_SCALE = 1000
 

@@ -55,18 +55,29 @@ def describe_factor(facts: IngredientFacts, feature_values: Sequence[str], sign:
     return Reason(facts.id, text)
 
 
+def select_reasons(
+    label: Sequence[LabelIngredient], feature_values: Sequence[str], sign: int
+) -> list[Reason]:
+    """Return the factors in the direction `sign`, largest first, one for each class phrase."""
+    factors = [
+        (sign * weight * sum(facts.good_for.get(value, 0) for value in feature_values), facts)
+        for facts, weight in weigh_ingredients(label)
+    ]
+    factors.sort(key=lambda factor: -factor[0])
+    reasons_by_phrase: dict[str, Reason] = {}
+    for effect, facts in factors:
+        if effect <= 0:
+            break
+        phrase = (facts.benefit if sign > 0 else facts.drawback) or facts.inci_name
+        reasons_by_phrase.setdefault(phrase, describe_factor(facts, feature_values, sign))
+    return list(reasons_by_phrase.values())
+
+
 def list_reasons(
     label: Sequence[LabelIngredient], feature_values: Sequence[str]
 ) -> tuple[list[Reason], list[Reason]]:
-    """Return the positive and the negative reasons, each with its largest factor first."""
-    factors = [
-        (weight * sum(facts.good_for.get(value, 0) for value in feature_values), facts)
-        for facts, weight in weigh_ingredients(label)
-    ]
-    factors.sort(key=lambda factor: -abs(factor[0]))
-    positive = [facts for effect, facts in factors if effect > 0][:POSITIVE_REASON_COUNT]
-    negative = [facts for effect, facts in factors if effect < 0][:NEGATIVE_REASON_COUNT]
+    """Return the positive and the negative reasons."""
     return (
-        [describe_factor(facts, feature_values, 1) for facts in positive],
-        [describe_factor(facts, feature_values, -1) for facts in negative],
+        select_reasons(label, feature_values, 1)[:POSITIVE_REASON_COUNT],
+        select_reasons(label, feature_values, -1)[:NEGATIVE_REASON_COUNT],
     )

@@ -8,7 +8,7 @@ from tresswise.database import db
 from tresswise.matching.contributions import CONTRIBUTION_SCALE, LabelSummary
 
 NEUTRAL_SCORE = 50
-POINTS_PER_GOOD_FOR_UNIT = 15
+POINTS_PER_GOOD_FOR_UNIT = 35
 JOURNEY_PENALTY_POINTS = 15
 
 
