@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 
 from dev.seed.hair_profile import seed_hair_profile
+from dev.seed.products import seed_products
 from dev.test_logins import SHOPPER_EMAIL
 from tresswise.accounts.models import User
 from tresswise.database import db
@@ -15,6 +16,7 @@ def seed_database_once() -> None:
         return
 
     load_starter_content()
+    seed_products()
     shopper = User(email=SHOPPER_EMAIL, display_name="Amara", chemically_treated=False)
     db.session.add(shopper)
     db.session.flush()
