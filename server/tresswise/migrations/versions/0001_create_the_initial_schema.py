@@ -106,6 +106,16 @@ def upgrade() -> None:
         postgresql_ops={"term": "gist_trgm_ops"},
     )
     op.create_table(
+        "shipping_rates",
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("price_minor", sa.Integer(), nullable=False),
+        sa.Column("min_days", sa.Integer(), nullable=False),
+        sa.Column("max_days", sa.Integer(), nullable=False),
+        sa.CheckConstraint("min_days BETWEEN 1 AND max_days", name=op.f("ck_shipping_rates_days")),
+        sa.CheckConstraint("price_minor >= 0", name=op.f("ck_shipping_rates_price_minor")),
+        sa.PrimaryKeyConstraint("country", name=op.f("pk_shipping_rates")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -129,6 +139,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("line1", sa.Text(), nullable=False),
+        sa.Column("line2", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_addresses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -364,6 +392,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_files_owner_id"), "media_files", ["owner_id"], unique=False)
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "serial_number", sa.BigInteger(), sa.Identity(always=False, start=10001), nullable=False
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "failed",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "address_values",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("shipping_minor", sa.BigInteger(), nullable=False),
+        sa.Column("total_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_orders_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("serial_number", name=op.f("uq_orders_serial_number")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_orders_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_orders_status_created_at"), "orders", ["status", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_user_id_serial_number"),
+        "orders",
+        ["user_id", "serial_number"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_orders_one_unpaid_per_user",
+        "orders",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("deduplication_key", sa.Text(), nullable=False),
@@ -571,6 +660,85 @@ def upgrade() -> None:
         op.f("ix_journey_check_ins_photo_id"), "journey_check_ins", ["photo_id"], unique=False
     )
     op.create_table(
+        "order_events",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("event_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "placed",
+                "payment_succeeded",
+                "payment_declined",
+                "payment_mismatched",
+                "expired",
+                "cancelled",
+                "replaced",
+                "shipped",
+                "delivered",
+                name="ordereventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "shipped",
+                "delivered",
+                "cancelled",
+                "failed",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_events_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("order_id", "event_index", name=op.f("pk_order_events")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "processing",
+                "succeeded",
+                "declined",
+                "voided",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("page_url", sa.Text(), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_payments_order_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+    )
+    op.create_index(
+        op.f("ix_payments_next_check_at"),
+        "payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payments_order_id"), "payments", ["order_id"], unique=False)
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -641,6 +809,75 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_scan_photos_media_file_id"), "scan_photos", ["media_file_id"], unique=False
+    )
+    op.create_table(
+        "cart_items",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("quantity BETWEEN 1 AND 10", name=op.f("ck_cart_items_quantity")),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_cart_items_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cart_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_cart_items")),
+    )
+    op.create_index(op.f("ix_cart_items_product_id"), "cart_items", ["product_id"], unique=False)
+    op.create_table(
+        "order_items",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("price_minor", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_order_items_product_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "line_index", name=op.f("pk_order_items")),
+    )
+    op.create_index(op.f("ix_order_items_product_id"), "order_items", ["product_id"], unique=False)
+    op.create_table(
+        "payment_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "processing",
+                "succeeded",
+                "declined",
+                "voided",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_payment_events_payment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_events")),
+    )
+    op.create_index(
+        op.f("ix_payment_events_payment_id"), "payment_events", ["payment_id"], unique=False
     )
     op.create_table(
         "product_contributions",
@@ -732,6 +969,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="refundstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_refunds_reference")),
+    )
+    op.create_index(
+        op.f("ix_refunds_status_next_attempt_at"),
+        "refunds",
+        ["status", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "shelf_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
@@ -789,6 +1058,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shelf_items_user_id"), table_name="shelf_items")
     op.drop_index(op.f("ix_shelf_items_product_id"), table_name="shelf_items")
     op.drop_table("shelf_items")
+    op.drop_index(op.f("ix_refunds_status_next_attempt_at"), table_name="refunds")
+    op.drop_table("refunds")
     op.drop_index(
         op.f("ix_product_ingredients_ingredient_id_product_id"), table_name="product_ingredients"
     )
@@ -802,6 +1073,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_product_contributions_category"), table_name="product_contributions")
     op.drop_index("ix_product_contributions_alphabetical", table_name="product_contributions")
     op.drop_table("product_contributions")
+    op.drop_index(op.f("ix_payment_events_payment_id"), table_name="payment_events")
+    op.drop_table("payment_events")
+    op.drop_index(op.f("ix_order_items_product_id"), table_name="order_items")
+    op.drop_table("order_items")
+    op.drop_index(op.f("ix_cart_items_product_id"), table_name="cart_items")
+    op.drop_table("cart_items")
     op.drop_index(op.f("ix_scan_photos_media_file_id"), table_name="scan_photos")
     op.drop_table("scan_photos")
     op.drop_index(op.f("ix_products_owner_id"), table_name="products")
@@ -812,6 +1089,14 @@ def downgrade() -> None:
         postgresql_where=sa.text("owner_id IS NULL"),
     )
     op.drop_table("products")
+    op.drop_index(op.f("ix_payments_order_id"), table_name="payments")
+    op.drop_index(
+        op.f("ix_payments_next_check_at"),
+        table_name="payments",
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.drop_table("payments")
+    op.drop_table("order_events")
     op.drop_index(op.f("ix_journey_check_ins_photo_id"), table_name="journey_check_ins")
     op.drop_index(op.f("ix_journey_check_ins_journey_id"), table_name="journey_check_ins")
     op.drop_table("journey_check_ins")
@@ -830,6 +1115,14 @@ def downgrade() -> None:
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
     op.drop_table("outgoing_emails")
+    op.drop_index(
+        "uq_orders_one_unpaid_per_user",
+        table_name="orders",
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.drop_index(op.f("ix_orders_user_id_serial_number"), table_name="orders")
+    op.drop_index(op.f("ix_orders_status_created_at"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_index(op.f("ix_journeys_user_id"), table_name="journeys")
@@ -851,8 +1144,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_rotated_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
+    op.drop_table("addresses")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("shipping_rates")
     op.drop_index(
         op.f("ix_search_terms_term"),
         table_name="search_terms",
