@@ -8,6 +8,7 @@ from flask_cors import CORS
 
 from dev import inbox
 from dev.environment import get_environment
+from dev.processor.wiring import create_development_gateway, mount_fake_processor
 from tresswise import app as app_factory
 from tresswise.config import load_config
 from tresswise.media.stores import DiskMediaStore
@@ -21,9 +22,11 @@ def build_development_app(environ: Mapping[str, str], scan_analyzer: ScanAnalyze
         mailer=inbox.InboxMailer(environ["REDIS_URL"]),
         media_store=DiskMediaStore(Path(environ["MEDIA_DIRECTORY"])),
         scan_analyzer=scan_analyzer,
+        payment_gateway=create_development_gateway(environ),
     )
     app = app_factory.create_app(load_config(environ), services)
     app.register_blueprint(inbox.blueprint)
+    mount_fake_processor(app, environ)
     preview_origins = [
         f"http://{host}:{environ['PREVIEW_PORT']}" for host in ("localhost", "127.0.0.1")
     ]

@@ -14,6 +14,7 @@ from tests.support.clients import IsolatedClient, create_signed_in_client
 from tests.support.factories import UserFactory
 from tests.support.fakes import MemoryMailer, MemoryMediaStore
 from tests.support.matching import create_small_library
+from tests.support.processor import FakeProcessor
 from tresswise.app import create_app
 from tresswise.config import load_config, parse_database_url
 from tresswise.database import db
@@ -79,6 +80,14 @@ def stopped_worker(app):
 @pytest.fixture
 def services(app):
     return app.extensions["services"]
+
+
+@pytest.fixture
+def processor(services):
+    """Configure a payment gateway. Without this fixture, checkout is unavailable."""
+    fake_processor = FakeProcessor()
+    services.payment_gateway = fake_processor.gateway
+    return fake_processor
 
 
 @pytest.fixture

@@ -17,6 +17,7 @@ from tresswise.database import db
 from tresswise.errors import register_error_handlers
 from tresswise.jobs import create_celery
 from tresswise.rate_limits import limiter
+from tresswise.realtime import init_realtime
 from tresswise.security_headers import add_security_headers
 from tresswise.services import Services
 
@@ -25,7 +26,9 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 # Each package may define models.py, tasks.py, views.py (`blueprint`) and commands.py (`cli`).
 FEATURE_PACKAGES = [
     "accounts",
+    "addresses",
     "auth",
+    "carts",
     "exclusions",
     "health",
     "imports",
@@ -35,12 +38,15 @@ FEATURE_PACKAGES = [
     "mail",
     "matching",
     "media",
+    "orders",
+    "payments",
     "products",
     "profiles",
-    "scans",
     "recommendations",
     "routines",
+    "scans",
     "shelf",
+    "shipping",
     "starter_content",
 ]
 
@@ -75,6 +81,7 @@ def create_app(config: Mapping[str, Any], services: Services) -> Flask:
     jwt.init_app(app)
     limiter.init_app(app)
     app.extensions["celery"] = create_celery(app)
+    init_realtime(app)
 
     register_features(app)
     register_error_handlers(app)

@@ -44,6 +44,8 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         },
         "REDIS_URL": redis_url,
         "STORE_CURRENCY": currency,
+        # The payment page may only return to these. The scheme is set in app.json.
+        "APP_URL_SCHEMES": environ.get("APP_URL_SCHEMES", "tresswise").split(","),
         "TRUSTED_PROXY_COUNT": int(environ.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),

@@ -4,12 +4,15 @@ import os
 from collections.abc import Mapping
 from pathlib import Path
 
+from babel.numbers import get_currency_precision
 from flask import Flask
 
 from tresswise import app as app_factory
 from tresswise.config import ConfigurationError, load_config, require_variable
 from tresswise.mail.mailer import SmtpMailer
 from tresswise.media.stores import DiskMediaStore, MediaStore, S3MediaStore
+from tresswise.payments import hyperswitch
+from tresswise.payments.gateway import PaymentGateway
 from tresswise.scans.analysis.onnx_analyzer import OnnxScanAnalyzer
 from tresswise.services import Services
 
@@ -36,6 +39,22 @@ def create_media_store(environ: Mapping[str, str]) -> MediaStore:
     return DiskMediaStore(Path(require_variable(environ, "MEDIA_DIRECTORY")))
 
 
+def create_payment_gateway(environ: Mapping[str, str], currency: str) -> PaymentGateway | None:
+    url = environ.get("HYPERSWITCH_URL")
+    if not url:
+        return None
+    if hyperswitch.get_minor_unit_digits(currency) != get_currency_precision(currency):
+        raise ConfigurationError(
+            f"STORE_CURRENCY={currency!r} is not supported: Hyperswitch gives it a different "
+            "number of decimals than the prices in the app, so every charge would be wrong"
+        )
+    return hyperswitch.HyperswitchGateway(
+        hyperswitch.create_http_client(url, require_variable(environ, "HYPERSWITCH_API_KEY")),
+        webhook_secret=require_variable(environ, "HYPERSWITCH_WEBHOOK_SECRET"),
+        profile_id=environ.get("HYPERSWITCH_PROFILE_ID") or None,
+    )
+
+
 def create_app(environ: Mapping[str, str] = os.environ) -> Flask:
     config = load_config(environ)
     validate_secret("SECRET_KEY", config["SECRET_KEY"])
@@ -45,5 +64,6 @@ def create_app(environ: Mapping[str, str] = os.environ) -> Flask:
         ),
         media_store=create_media_store(environ),
         scan_analyzer=OnnxScanAnalyzer(),
+        payment_gateway=create_payment_gateway(environ, config["STORE_CURRENCY"]),
     )
     return app_factory.create_app(config, services)

@@ -8,9 +8,10 @@ from flask_limiter.util import get_remote_address
 from tresswise.accounts.operations import get_or_create_user
 from tresswise.api import Blueprint
 from tresswise.auth import codes, schemas, tokens
-from tresswise.auth.decorators import require_refresh_token
+from tresswise.auth.decorators import get_current_user, require_refresh_token
 from tresswise.database import db
 from tresswise.errors import ApiError
+from tresswise.realtime import disconnect_user
 
 RESEND_AFTER_SECONDS = 30
 
@@ -60,5 +61,7 @@ def refresh_tokens(idempotency_key: uuid.UUID | None) -> tokens.TokenPair:
 @blueprint.response(204)
 def sign_out() -> None:
     """Revoke the session of the refresh token, sent as the bearer token."""
-    tokens.revoke_session(uuid.UUID(get_jwt()["sid"]))
+    session_id = uuid.UUID(get_jwt()["sid"])
+    tokens.revoke_session(session_id)
+    disconnect_user(get_current_user().id, session_id=session_id)
     db.session.commit()
