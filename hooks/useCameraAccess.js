@@ -3,12 +3,13 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 /**
- * Asks for the camera, and reads the permission again whenever the app returns
- * to the foreground, as it does from the system settings.
- * @returns {'pending' | 'granted' | 'denied'}
+ * The camera permission, read again whenever the app returns to the foreground,
+ * as it does from the system settings. `permission` is null until it is known.
  */
-export function useCameraAccess() {
-  const [permission, , getPermission] = useCameraPermissions({ request: true });
+export function useCameraAccess({ requestsOnMount = false } = {}) {
+  const [permission, requestPermission, getPermission] = useCameraPermissions({
+    request: requestsOnMount,
+  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
@@ -19,8 +20,5 @@ export function useCameraAccess() {
     return () => subscription.remove();
   }, [getPermission]);
 
-  if (!permission) {
-    return 'pending';
-  }
-  return permission.granted ? 'granted' : 'denied';
+  return { permission, requestPermission };
 }

@@ -6,7 +6,9 @@ import { radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineBanner() {
+export function OfflineBanner({
+  message = "You're offline. Showing what's saved.",
+}) {
   const styles = useStyles(createStyles);
 
   if (useIsOnline()) return null;
@@ -20,7 +22,7 @@ export function OfflineBanner() {
         maxFontSizeMultiplier={1.5}
         style={styles.message}
       >
-        {"You're offline. Showing what's saved."}
+        {message}
       </Text>
     </View>
   );

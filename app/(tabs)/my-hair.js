@@ -1,0 +1,1 @@
+export { MyHairScreen as default } from '../../components/myHair/MyHairScreen';

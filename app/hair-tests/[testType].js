@@ -1,0 +1,1 @@
+export { HairTestScreen as default } from '../../components/hairTests/HairTestScreen';

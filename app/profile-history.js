@@ -1,0 +1,1 @@
+export { ProfileHistoryScreen as default } from '../components/hairProfile/ProfileHistoryScreen';

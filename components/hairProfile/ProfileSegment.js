@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+
+import { useHairProfile } from '../../hooks/useHairProfile';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { TEST_SEQUENCE_HREF } from '../hairTests/navigation';
+import {
+  Button,
+  EmptyState,
+  QueryView,
+  Row,
+  RowGroup,
+  Skeleton,
+  SkeletonList,
+} from '../ui';
+import { FeatureCard } from './FeatureCard';
+import { ProfileSummary } from './ProfileSummary';
+
+export function ProfileSegment() {
+  const profileQuery = useHairProfile();
+  useRefetchOnFocus(profileQuery);
+
+  return (
+    <QueryView
+      query={profileQuery}
+      skeleton={
+        <>
+          <Skeleton height={240} />
+          <SkeletonList count={2} height={200} />
+        </>
+      }
+    >
+      {profile => (profile ? <HairProfile profile={profile} /> : <NoProfile />)}
+    </QueryView>
+  );
+}
+
+function NoProfile() {
+  return (
+    <EmptyState
+      illustration='scan'
+      title='Meet your hair'
+      message='One photo is enough to find your curl pattern and your first matches.'
+      actionLabel='Scan my hair'
+      onActionPress={() => router.push('/scan')}
+    >
+      <Button
+        label='My exclusions'
+        variant='tertiary'
+        onPress={() => router.push('/exclusions')}
+      />
+    </EmptyState>
+  );
+}
+
+function HairProfile({ profile }) {
+  return (
+    <>
+      <ProfileSummary profile={profile} />
+      {profile.cards.map(card => (
+        <FeatureCard key={card.feature} card={card} scanId={profile.scanId} />
+      ))}
+      <RowGroup title='Keep it current'>
+        <Row
+          icon='scan-outline'
+          title='Rescan'
+          onPress={() => router.push('/scan')}
+        />
+        <Row
+          icon='flask-outline'
+          title='Redo tests'
+          onPress={() => router.push(TEST_SEQUENCE_HREF)}
+        />
+        <Row
+          icon='time-outline'
+          title='Profile history'
+          value={`Version ${profile.version}`}
+          onPress={() => router.push('/profile-history')}
+        />
+        <Row
+          icon='ban-outline'
+          title='My exclusions'
+          subtitle='Allergies and ingredients you avoid'
+          onPress={() => router.push('/exclusions')}
+        />
+      </RowGroup>
+    </>
+  );
+}

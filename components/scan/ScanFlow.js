@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { pickPhoto } from '../../services/photos';
+import { AnalysisView } from './AnalysisView';
+import { CameraUnavailable } from './CameraUnavailable';
+import { CaptureView } from './CaptureView';
+import { DiscardPhotosDialog } from './DiscardPhotosDialog';
+import { RetakeSheet } from './RetakeSheet';
+import { useScanPhotos } from './useScanPhotos';
+import { useScanSubmission } from './useScanSubmission';
+
+export function ScanFlow({ onScanCreated }) {
+  const { permission } = useCameraAccess({ requestsOnMount: true });
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const photos = useScanPhotos();
+  const submission = useScanSubmission(photos.acceptedUris, {
+    onScanCreated,
+    onPhotosRejected: photos.rejectPhotos,
+  });
+
+  const hasPhotos = photos.acceptedUris.length > 0;
+  const isDenied = permission?.granted === false;
+  const isCameraUnavailable = isDenied || hasCameraFailed;
+
+  function addGalleryPhoto() {
+    photos.addPhoto(pickPhoto, { opensNextShot: false });
+  }
+
+  function renderStep() {
+    if (!submission.isIdle) {
+      return (
+        <AnalysisView uris={photos.acceptedUris} submission={submission} />
+      );
+    }
+    if (isCameraUnavailable && !hasPhotos) {
+      return (
+        <CameraUnavailable
+          isDenied={isDenied}
+          isChecking={photos.isChecking}
+          onPickPhoto={addGalleryPhoto}
+          onRetry={() => setHasCameraFailed(false)}
+        />
+      );
+    }
+    return (
+      <CaptureView
+        photos={photos}
+        isCameraAllowed={Boolean(permission) && !isCameraUnavailable}
+        isCameraUnavailable={isCameraUnavailable}
+        onCameraError={() => setHasCameraFailed(true)}
+        onPickPhoto={addGalleryPhoto}
+        onSubmit={submission.submit}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderStep()}
+      {photos.rejection && (
+        <RetakeSheet
+          rejection={photos.rejection}
+          actionLabel={isCameraUnavailable ? 'Try another photo' : 'Retake'}
+          onClose={photos.dismissRejection}
+        />
+      )}
+      <DiscardPhotosDialog hasPhotos={hasPhotos} />
+    </>
+  );
+}

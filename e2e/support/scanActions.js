@@ -1,0 +1,25 @@
+/** Makes the browser refuse the camera, as a user who tapped "Don't allow". */
+async function denyCamera(page) {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+}
+
+/** Presses the shutter and waits until the photo has passed its check. */
+async function takePhoto(page, shotLabel = 'Top') {
+  // A browser's camera reports that it is ready before its first frame.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === 4
+  );
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('tab', { name: `${shotLabel} photo, taken` }).waitFor();
+}
+
+async function pickGalleryPhoto(page, buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Pick from gallery' }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+module.exports = { denyCamera, pickGalleryPhoto, takePhoto };
