@@ -14,7 +14,7 @@ const PREVIEW_HEIGHT = 260;
 const SCANNER_SETTINGS = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 
 export function BarcodeCamera({ onScan }) {
-  const { permission, requestPermission } = useCameraAccess();
+  const cameraAccess = useCameraAccess();
   const isFocused = useIsFocused();
   const lastBarcode = useRef(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -27,16 +27,10 @@ export function BarcodeCamera({ onScan }) {
     onScan(data);
   }
 
-  if (!permission)
+  if (cameraAccess === 'pending') {
     return <Skeleton height={PREVIEW_HEIGHT} radius={radii.sheet} />;
-  if (!permission.granted) {
-    return (
-      <PermissionCard
-        canAskAgain={permission.canAskAgain}
-        onRequest={requestPermission}
-      />
-    );
   }
+  if (cameraAccess === 'denied') return <PermissionCard />;
   if (hasCameraFailed) {
     return (
       <Notice
@@ -77,7 +71,7 @@ export function BarcodeCamera({ onScan }) {
   );
 }
 
-function PermissionCard({ canAskAgain, onRequest }) {
+function PermissionCard() {
   const { openSettings } = useDeviceServices();
 
   return (
@@ -87,15 +81,12 @@ function PermissionCard({ canAskAgain, onRequest }) {
         Check any bottle
       </Text>
       <Text variant='detail' align='center'>
-        {canAskAgain
-          ? 'The camera reads the barcode. No photo is taken.'
-          : 'Camera access is off for Tresswise. Turn it on to read barcodes.'}
+        Allow the camera to read barcodes. No photo is taken.
       </Text>
       <Button
         variant='secondary'
-        icon='camera-outline'
-        label={canAskAgain ? 'Use the camera' : 'Open settings'}
-        onPress={() => (canAskAgain ? onRequest() : openSettings())}
+        label='Open settings'
+        onPress={() => openSettings()}
         style={styles.permissionButton}
       />
     </Card>
