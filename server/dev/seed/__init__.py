@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 
+from dev.seed.care import seed_journey, seed_shelf
 from dev.seed.hair_profile import seed_hair_profile
 from dev.seed.products import seed_products
 from dev.test_logins import SHOPPER_EMAIL
@@ -21,4 +22,6 @@ def seed_database_once() -> None:
     db.session.add(shopper)
     db.session.flush()
     seed_hair_profile(shopper)
+    seed_shelf(shopper)
+    seed_journey(shopper)
     db.session.commit()

@@ -31,3 +31,10 @@ class ShelfItemFactory(ModelFactory):
         model = ShelfItem
 
     product_id = factory.LazyFunction(lambda: ProductFactory().id)
+
+
+def create_opened_shampoo(user, *, days_left, **product_values):
+    """A 250 mL shampoo lasts 50 days at the typical rate."""
+    product = ProductFactory(**product_values)
+    opened_at = get_past_date(50 - days_left)
+    return ShelfItemFactory(user_id=user.id, product_id=product.id, opened_at=opened_at)

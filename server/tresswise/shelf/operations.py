@@ -10,6 +10,7 @@ from tresswise.accounts.models import User
 from tresswise.accounts.operations import lock_user
 from tresswise.database import db
 from tresswise.errors import ApiError, InvalidFieldsError, NotFoundError
+from tresswise.orders.models import Order, OrderStatus
 from tresswise.products.barcodes import convert_to_gtin
 from tresswise.products.models import Product
 from tresswise.products.operations import get_visible_product, save_products
@@ -62,6 +63,23 @@ def add_item(user: User, product_id: uuid.UUID, opened_at: date | None) -> None:
         ShelfItem.opened_at == opened_at,
     ):
         insert_items(user, [item])
+
+
+def add_delivery(user: User, order_id: uuid.UUID) -> None:
+    """Add an unopened item for each unit of a delivered order, unless it is on the shelf."""
+    lock_user(user)
+    order = db.session.get(Order, order_id)
+    if order is None or order.user_id != user.id:
+        raise NotFoundError
+    if order.status != OrderStatus.DELIVERED:
+        raise ApiError(409, "order_not_delivered", "This order hasn't been delivered yet.")
+    if not has_shelf_item(user, ShelfItem.order_id == order.id):
+        items = [
+            ShelfItem(user_id=user.id, product_id=line.product_id, order_id=order.id)
+            for line in order.items
+            for _ in range(line.quantity)
+        ]
+        insert_items(user, items)
 
 
 def find_private_product(user: User, values: dict[str, Any]) -> Product | None:
@@ -121,6 +139,7 @@ def remove_item(user: User, item_id: uuid.UUID) -> None:
     lock_user(user)
     item = get_owned_item(user, item_id)
     db.session.delete(item)
+    db.session.flush()
     if not has_shelf_item(user, ShelfItem.product_id == item.product_id):
         db.session.execute(
             sa.delete(Product).where(Product.id == item.product_id, Product.owner_id == user.id)

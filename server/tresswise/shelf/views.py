@@ -51,6 +51,17 @@ def add_private_product(opened_at: date | None, **values: Any) -> dict[str, Any]
     return describe_shelf()
 
 
+@blueprint.post("/deliveries")
+@require_user
+@blueprint.arguments(schemas.DeliveryCreateSchema, as_kwargs=True)
+@blueprint.response(201, schemas.ShelfSchema)
+def add_delivery(order_id: uuid.UUID) -> dict[str, Any]:
+    """Put the products of a delivered order on the shelf, unopened."""
+    operations.add_delivery(get_current_user(), order_id)
+    db.session.commit()
+    return describe_shelf()
+
+
 @blueprint.patch("/items/<uuid:item_id>")
 @require_user
 @blueprint.arguments(schemas.ShelfItemUpdateSchema)
