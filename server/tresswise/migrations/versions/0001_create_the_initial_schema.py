@@ -11,6 +11,92 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "ads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("action_label", sa.Text(), nullable=False),
+        sa.Column("target_path", sa.Text(), nullable=False),
+        sa.Column(
+            "cover",
+            sa.Enum(
+                "straight",
+                "waves",
+                "curls",
+                "coils",
+                "zigzags",
+                "color",
+                "braids",
+                "droplets",
+                "oil",
+                "ripples",
+                "bubbles",
+                "foam",
+                "leaves",
+                "flowers",
+                "heat",
+                "molecules",
+                "bottles",
+                "labels",
+                name="cover",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "target_path ~ '^/[a-z][A-Za-z0-9/?=&_-]*$'", name=op.f("ck_ads_target_path")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ads")),
+    )
+    op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("starter_key", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "cover",
+            sa.Enum(
+                "straight",
+                "waves",
+                "curls",
+                "coils",
+                "zigzags",
+                "color",
+                "braids",
+                "droplets",
+                "oil",
+                "ripples",
+                "bubbles",
+                "foam",
+                "leaves",
+                "flowers",
+                "heat",
+                "molecules",
+                "bottles",
+                "labels",
+                name="cover",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_trend", sa.Boolean(), nullable=False),
+        sa.Column("feature_values", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_name", sa.Text(), nullable=True),
+        sa.Column("reviewer_credential", sa.Text(), nullable=True),
+        sa.Column("reviewed_on", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+        sa.UniqueConstraint("starter_key", name=op.f("uq_articles_starter_key")),
+    )
+    op.create_index(op.f("ix_articles_published_at"), "articles", ["published_at"], unique=False)
+    op.create_table(
         "feature_guides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1160,3 +1246,6 @@ def downgrade() -> None:
     op.drop_table("ingredient_library_version")
     op.drop_table("ingredient_classes")
     op.drop_table("feature_guides")
+    op.drop_index(op.f("ix_articles_published_at"), table_name="articles")
+    op.drop_table("articles")
+    op.drop_table("ads")
