@@ -27,6 +27,8 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 FEATURE_PACKAGES = [
     "accounts",
     "addresses",
+    "ads",
+    "articles",
     "auth",
     "carts",
     "exclusions",

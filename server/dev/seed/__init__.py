@@ -2,9 +2,11 @@
 
 import sqlalchemy as sa
 
+from dev.seed.ads import seed_ads
 from dev.seed.care import seed_journey, seed_shelf
 from dev.seed.hair_profile import seed_hair_profile
 from dev.seed.products import seed_products
+from dev.seed.shop import seed_shop
 from dev.test_logins import SHOPPER_EMAIL
 from tresswise.accounts.models import User
 from tresswise.database import db
@@ -18,10 +20,12 @@ def seed_database_once() -> None:
 
     load_starter_content()
     seed_products()
+    seed_ads()
     shopper = User(email=SHOPPER_EMAIL, display_name="Amara", chemically_treated=False)
     db.session.add(shopper)
     db.session.flush()
     seed_hair_profile(shopper)
     seed_shelf(shopper)
     seed_journey(shopper)
+    seed_shop(shopper)
     db.session.commit()
