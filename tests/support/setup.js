@@ -15,6 +15,8 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-image-manipulator', () => require('./mockImageManipulator'));
 jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(async () => ({
     canceled: false,
     assets: [{ uri: 'file:///gallery/photo.jpg', width: 1200, height: 1600 }],
