@@ -261,6 +261,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_deletion_requests_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
+    op.create_table(
         "exclusions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("groups", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -565,6 +580,29 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outgoing_emails_user_id"), "outgoing_emails", ["user_id"], unique=False
     )
+    op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum("idea", "bug", "other", name="feedbackcategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("screenshot_id", sa.Uuid(), nullable=True),
+        sa.Column("is_resolved", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["screenshot_id"], ["media_files.id"], name=op.f("fk_feedback_screenshot_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feedback_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(op.f("ix_feedback_screenshot_id"), "feedback", ["screenshot_id"], unique=False)
+    op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
     op.create_table(
         "hair_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1194,6 +1232,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hair_profiles_user_id"), table_name="hair_profiles")
     op.drop_index(op.f("ix_hair_profiles_scan_id"), table_name="hair_profiles")
     op.drop_table("hair_profiles")
+    op.drop_index(op.f("ix_feedback_user_id"), table_name="feedback")
+    op.drop_index(op.f("ix_feedback_screenshot_id"), table_name="feedback")
+    op.drop_table("feedback")
     op.drop_index(op.f("ix_outgoing_emails_user_id"), table_name="outgoing_emails")
     op.drop_index(
         op.f("ix_outgoing_emails_next_attempt_at"),
@@ -1227,6 +1268,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hair_scans_user_id"), table_name="hair_scans")
     op.drop_table("hair_scans")
     op.drop_table("exclusions")
+    op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_rotated_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
