@@ -1,10 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useApi, useAuth } from '../contexts/AuthContext';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Cart']} Cart */
 
 export const CART_QUERY_KEY = ['cart'];
+export const QUOTE_QUERY_KEY = [...CART_QUERY_KEY, 'quote'];
 export const MAXIMUM_QUANTITY = 10;
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Cart>} */
@@ -20,6 +26,21 @@ export function useCart(options) {
   });
 }
 
+/** The cart's total with shipping to `addressId`, which may be undefined. */
+export function useQuote(addressId, { enabled }) {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: [...QUOTE_QUERY_KEY, addressId],
+    queryFn: ({ signal }) =>
+      api.get('/checkout', { params: { addressId }, signal }),
+    enabled,
+    staleTime: 0,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+}
+
 /** Each change returns the whole cart. They run in turn, so the last one wins. */
 function useCartMutation(mutationFn) {
   const queryClient = useQueryClient();
@@ -30,6 +51,7 @@ function useCartMutation(mutationFn) {
     onSuccess: async cart => {
       await queryClient.cancelQueries({ queryKey: CART_QUERY_KEY });
       queryClient.setQueryData(CART_QUERY_KEY, cart);
+      queryClient.invalidateQueries({ queryKey: QUOTE_QUERY_KEY });
     },
     onError: () => {
       queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });

@@ -41,3 +41,10 @@ export function formatDate(isoText) {
 export function formatDateTime(isoText) {
   return dateTimeFormat.format(parseIsoDate(isoText));
 }
+
+export function formatTime(isoText) {
+  return parseIsoDate(isoText).toLocaleTimeString(LOCALE, {
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}

@@ -5,10 +5,13 @@ const { generateHairPhoto } = require('./photos');
 
 /** A client whose methods resolve to the JSON body and throw on an error. */
 function createApi(request, accessToken) {
-  async function sendRequest(method, path, options) {
+  async function sendRequest(method, path, options, extraHeaders) {
     const response = await request.fetch(API_URL + path, {
       method,
-      headers: accessToken && { Authorization: `Bearer ${accessToken}` },
+      headers: {
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...extraHeaders,
+      },
       ...options,
     });
     const text = await response.text();
@@ -20,7 +23,7 @@ function createApi(request, accessToken) {
 
   return {
     get: path => sendRequest('GET', path),
-    post: (path, data) => sendRequest('POST', path, { data }),
+    post: (path, data, headers) => sendRequest('POST', path, { data }, headers),
     put: (path, data) => sendRequest('PUT', path, { data }),
     patch: (path, data) => sendRequest('PATCH', path, { data }),
     delete: path => sendRequest('DELETE', path),
