@@ -1,10 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLargeText } from '../../hooks/useLargeText';
 import { useCatalog } from '../../hooks/useProducts';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { spacing } from '../../theme';
 import { PRODUCT_CATEGORIES } from '../../utils/productCategories';
+import { AdSlot } from '../ads/AdSlot';
 import { TabHeaderActions } from '../navigation/TabHeaderActions';
 import {
   DebouncedSearchField,
@@ -21,7 +24,14 @@ import {
 import { CatalogSummary } from './CatalogSummary';
 import { FilterSheet } from './FilterSheet';
 
-const renderRow = ({ item }) => <CatalogGridRow row={item} />;
+const ROW_INDEX_BEFORE_AD = 2;
+
+const renderRow = ({ item, index }) => (
+  <>
+    <CatalogGridRow row={item} />
+    {index === ROW_INDEX_BEFORE_AD && <AdSlot index={1} style={styles.ad} />}
+  </>
+);
 const getRowKey = row => row.key;
 
 export function CatalogScreen() {
@@ -129,3 +139,5 @@ export function CatalogScreen() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ ad: { marginTop: spacing.cardGap } });

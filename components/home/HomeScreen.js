@@ -1,6 +1,8 @@
 import { useAuth } from '../../contexts/AuthContext';
 import { useHome } from '../../hooks/useHome';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { AdSlot } from '../ads/AdSlot';
+import { SuggestedArticles } from '../articles/SuggestedArticles';
 import { TabHeaderActions } from '../navigation/TabHeaderActions';
 import { QueryView, Screen, SignInPrompt } from '../ui';
 import { Greeting } from './Greeting';
@@ -37,6 +39,8 @@ function ShopperHome() {
       <QueryView query={query} skeleton={<MatchRowsSkeleton />}>
         {home => <HomeMatches home={home} />}
       </QueryView>
+      <SuggestedArticles />
+      <AdSlot index={0} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLargeText } from '../../hooks/useLargeText';
 import { radii, spacing } from '../../theme';
@@ -7,7 +7,7 @@ import { getCategoryPluralLabel } from '../../utils/productCategories';
 import { ProductCard } from '../products/ProductCard';
 import { ProductCardSkeleton } from '../products/ProductCardSkeleton';
 import { FinishFirstHint } from '../shelf/FinishFirstHint';
-import { Section, Skeleton, SkeletonGroup } from '../ui';
+import { Carousel, Section, Skeleton, SkeletonGroup } from '../ui';
 
 export function MatchRow({ row: { category, products, finishFirst } }) {
   const isLargeText = useLargeText();
@@ -28,12 +28,7 @@ export function MatchRow({ row: { category, products, finishFirst } }) {
       actionAccessibilityLabel={`See all ${categoryLabel.toLowerCase()}`}
       onActionPress={() => router.navigate(`/catalog?category=${category}`)}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.carousel}
-        contentContainerStyle={styles.cards}
-      >
+      <Carousel>
         {products.map(product => (
           <ProductCard
             key={product.id}
@@ -41,7 +36,7 @@ export function MatchRow({ row: { category, products, finishFirst } }) {
             style={isLargeText ? styles.wideCard : styles.card}
           />
         ))}
-      </ScrollView>
+      </Carousel>
     </Section>
   );
 }
@@ -51,22 +46,16 @@ export function MatchRowsSkeleton() {
     <SkeletonGroup>
       <Skeleton height={58} radius={radii.sheet} />
       <Skeleton width={170} height={24} style={styles.titleSkeleton} />
-      <View style={[styles.carousel, styles.cards]}>
+      <Carousel scrollEnabled={false}>
         {[0, 1, 2].map(index => (
           <ProductCardSkeleton key={index} style={styles.card} />
         ))}
-      </View>
+      </Carousel>
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: { marginHorizontal: -spacing.lg },
-  cards: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
   card: { width: 156 },
   wideCard: { width: 240 },
   titleSkeleton: { marginTop: spacing.compact },

@@ -1,6 +1,7 @@
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card, Divider } from './Card';
+export { Carousel } from './Carousel';
 export { Chip, ChipRow } from './Chip';
 export { ChoiceGroup } from './ChoiceGroup';
 export { DebouncedSearchField } from './DebouncedSearchField';

@@ -1,5 +1,6 @@
 export { BottleGauge } from './BottleGauge';
 export { BrandMark } from './BrandMark';
+export { CoverArt } from './covers/CoverArt';
 export { CurlDrawing } from './CurlDrawing';
 export { Illustration, TestIllustration } from './Illustration';
 export { JOURNEY_DAYS, JourneyRing } from './JourneyRing';

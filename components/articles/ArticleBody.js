@@ -1,0 +1,108 @@
+import { useMemo } from 'react';
+import { Text, View } from 'react-native';
+import { Renderer, useMarkdown } from 'react-native-marked';
+
+import { useDeviceServices } from '../../contexts/DeviceServicesContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { spacing, typography } from '../../theme';
+import { showErrorToast } from '../ui';
+
+const WEB_URL_PATTERN = /^https?:\/\//i;
+
+/** Opens only web links and loads no image. Raw HTML is shown as text. */
+class ArticleRenderer extends Renderer {
+  constructor(openUrl) {
+    super();
+    this.openUrl = openUrl;
+  }
+
+  heading(children, style) {
+    return (
+      <Text key={this.getKey()} role='heading' style={style}>
+        {children}
+      </Text>
+    );
+  }
+
+  link(children, url, style) {
+    if (!WEB_URL_PATTERN.test(url)) return this.text(children);
+
+    return (
+      <Text
+        key={this.getKey()}
+        role='link'
+        style={style}
+        onPress={() => this.openUrl(url)}
+      >
+        {children}
+      </Text>
+    );
+  }
+
+  image() {
+    return null;
+  }
+
+  linkImage() {
+    return null;
+  }
+}
+
+function createMarkdownStyles(colors) {
+  const text = { fontSize: 17, lineHeight: 27, color: colors.contentSecondary };
+  const createHeading = variant => ({
+    ...typography[variant],
+    fontWeight: typography[variant].fontWeight,
+    color: colors.contentPrimary,
+    marginTop: spacing.xl,
+    marginBottom: spacing.xxs,
+    paddingBottom: 0,
+    borderBottomWidth: 0,
+  });
+
+  return {
+    text,
+    em: text,
+    strikethrough: text,
+    li: { ...text, paddingBottom: spacing.inline },
+    strong: { ...text, fontWeight: '600', color: colors.contentPrimary },
+    link: {
+      ...text,
+      fontStyle: 'normal',
+      color: colors.contentAccent,
+      textDecorationLine: 'underline',
+    },
+    paragraph: { paddingVertical: spacing.sm },
+    h1: createHeading('title'),
+    h2: createHeading('title'),
+    h3: createHeading('heading'),
+    h4: createHeading('bodyStrong'),
+    blockquote: { borderLeftColor: colors.actionPrimary, opacity: 1 },
+  };
+}
+
+export function ArticleBody({ markdown }) {
+  const { colors } = useTheme();
+  const { openBrowserSheet } = useDeviceServices();
+  const options = useMemo(
+    () => ({
+      renderer: new ArticleRenderer(url =>
+        openBrowserSheet(url).catch(() =>
+          showErrorToast({ message: "We couldn't open that link." })
+        )
+      ),
+      styles: createMarkdownStyles(colors),
+      theme: {
+        colors: {
+          text: colors.contentPrimary,
+          link: colors.contentAccent,
+          code: colors.surfaceInset,
+          border: colors.borderSubtle,
+        },
+      },
+    }),
+    [colors, openBrowserSheet]
+  );
+
+  return <View>{useMarkdown(markdown, options)}</View>;
+}
