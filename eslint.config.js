@@ -51,7 +51,14 @@ module.exports = defineConfig([
   },
   {
     files: ['e2e/**'],
-    // Playwright names its fixture callback `use`, which is not a React hook.
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      // Naming a fixture as a parameter is what sets it up.
+      'no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^(guest|shopper)$', ignoreRestSiblings: true },
+      ],
+      // Playwright names its fixture callback `use`, which is not a React hook.
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
 ]);

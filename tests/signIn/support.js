@@ -3,7 +3,11 @@ import { Text } from 'react-native';
 
 import { advanceTime, TEST_ACCOUNT } from '../support/renderApp';
 
-const createStubRoute = name => () => <Text>{name}</Text>;
+function createStubRoute(name) {
+  return function StubRoute() {
+    return <Text>{name}</Text>;
+  };
+}
 
 /** The screens that the sign-in flow leads to, without their own requests. */
 export const DESTINATION_ROUTES = {
