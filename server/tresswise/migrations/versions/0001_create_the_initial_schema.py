@@ -97,6 +97,57 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_articles_published_at"), "articles", ["published_at"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("editor_email", sa.Text(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "product",
+                "ingredient",
+                "rule",
+                "label_entry",
+                "profile_guide",
+                "routine_advice",
+                "article",
+                "ad",
+                "order",
+                "shipping_rate",
+                "import",
+                "feedback",
+                name="subjecttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Text(), nullable=False),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "dismissed_label_entries",
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("text", name=op.f("pk_dismissed_label_entries")),
+    )
+    op.create_table(
+        "editors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editors")),
+        sa.UniqueConstraint("email", name=op.f("uq_editors_email")),
+    )
+    op.create_table(
         "feature_guides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -276,6 +327,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
     )
     op.create_table(
+        "editor_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("fk_editor_sessions_editor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editor_sessions")),
+    )
+    op.create_index(
+        op.f("ix_editor_sessions_editor_id"), "editor_sessions", ["editor_id"], unique=False
+    )
+    op.create_table(
         "exclusions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("groups", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -402,7 +469,10 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["editor_id"], ["users.id"], name=op.f("fk_import_jobs_editor_id"), ondelete="SET NULL"
+            ["editor_id"],
+            ["editors.id"],
+            name=op.f("fk_import_jobs_editor_id"),
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_import_jobs")),
     )
@@ -1268,6 +1338,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hair_scans_user_id"), table_name="hair_scans")
     op.drop_table("hair_scans")
     op.drop_table("exclusions")
+    op.drop_index(op.f("ix_editor_sessions_editor_id"), table_name="editor_sessions")
+    op.drop_table("editor_sessions")
     op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_rotated_at"), table_name="auth_sessions")
@@ -1288,6 +1360,11 @@ def downgrade() -> None:
     op.drop_table("ingredient_library_version")
     op.drop_table("ingredient_classes")
     op.drop_table("feature_guides")
+    op.drop_table("editors")
+    op.drop_table("dismissed_label_entries")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_articles_published_at"), table_name="articles")
     op.drop_table("articles")
     op.drop_table("ads")
