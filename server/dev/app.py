@@ -25,6 +25,7 @@ def build_development_app(environ: Mapping[str, str], scan_analyzer: ScanAnalyze
         payment_gateway=create_development_gateway(environ),
     )
     app = app_factory.create_app(load_config(environ), services)
+    app.config["SESSION_COOKIE_SECURE"] = False  # Development has no HTTPS.
     app.register_blueprint(inbox.blueprint)
     mount_fake_processor(app, environ)
     preview_origins = [

@@ -27,10 +27,13 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 FEATURE_PACKAGES = [
     "accounts",
     "addresses",
+    "admin",
     "ads",
     "articles",
+    "audit",
     "auth",
     "carts",
+    "editors",
     "exclusions",
     "feedback",
     "health",

@@ -48,6 +48,14 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "APP_URL_SCHEMES": environ.get("APP_URL_SCHEMES", "tresswise").split(","),
         "TRUSTED_PROXY_COUNT": int(environ.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        # The cookie is the admin's; the API sets none.
+        "SESSION_COOKIE_NAME": "tresswise_admin",
+        "SESSION_COOKIE_PATH": "/admin",
+        "SESSION_COOKIE_SECURE": True,
+        "SESSION_COOKIE_HTTPONLY": True,
+        "SESSION_COOKIE_SAMESITE": "Lax",
+        # A CSRF token lasts as long as its session, so that a long edit can still be saved.
+        "WTF_CSRF_TIME_LIMIT": None,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),
         "RATELIMIT_STORAGE_URI": redis_url,

@@ -7,9 +7,10 @@ from dev.seed.care import seed_journey, seed_shelf
 from dev.seed.hair_profile import seed_hair_profile
 from dev.seed.products import seed_products
 from dev.seed.shop import seed_shop
-from dev.test_logins import SHOPPER_EMAIL
+from dev.test_logins import EDITOR_EMAIL, SHOPPER_EMAIL
 from tresswise.accounts.models import User
 from tresswise.database import db
+from tresswise.editors.models import Editor
 from tresswise.starter_content.operations import load_starter_content
 
 
@@ -21,6 +22,7 @@ def seed_database_once() -> None:
     load_starter_content()
     seed_products()
     seed_ads()
+    db.session.add(Editor(email=EDITOR_EMAIL))
     shopper = User(email=SHOPPER_EMAIL, display_name="Amara", chemically_treated=False)
     db.session.add(shopper)
     db.session.flush()

@@ -27,7 +27,7 @@ class ImportJob(IdMixin, CreatedAtMixin, Model):
     # Null once the file has been read into batches.
     content: Mapped[bytes | None] = mapped_column(deferred=True)
     editor_id: Mapped[uuid.UUID | None] = mapped_column(
-        sa.ForeignKey("users.id", ondelete="SET NULL"), index=True
+        sa.ForeignKey("editors.id", ondelete="SET NULL"), index=True
     )
     status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.CHECKING)
     error_message: Mapped[str | None]
