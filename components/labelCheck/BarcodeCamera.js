@@ -14,7 +14,7 @@ const PREVIEW_HEIGHT = 260;
 const SCANNER_SETTINGS = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 
 export function BarcodeCamera({ onScan }) {
-  const cameraAccess = useCameraAccess();
+  const { permission, requestPermission } = useCameraAccess();
   const isFocused = useIsFocused();
   const lastBarcode = useRef(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -27,10 +27,16 @@ export function BarcodeCamera({ onScan }) {
     onScan(data);
   }
 
-  if (cameraAccess === 'pending') {
+  if (!permission)
     return <Skeleton height={PREVIEW_HEIGHT} radius={radii.sheet} />;
+  if (!permission.granted) {
+    return (
+      <PermissionCard
+        canAskAgain={permission.canAskAgain}
+        onRequest={requestPermission}
+      />
+    );
   }
-  if (cameraAccess === 'denied') return <PermissionCard />;
   if (hasCameraFailed) {
     return (
       <Notice
@@ -71,7 +77,7 @@ export function BarcodeCamera({ onScan }) {
   );
 }
 
-function PermissionCard() {
+function PermissionCard({ canAskAgain, onRequest }) {
   const { openSettings } = useDeviceServices();
 
   return (
@@ -81,12 +87,15 @@ function PermissionCard() {
         Check any bottle
       </Text>
       <Text variant='detail' align='center'>
-        Allow the camera to read barcodes. No photo is taken.
+        {canAskAgain
+          ? 'The camera reads the barcode. No photo is taken.'
+          : 'Camera access is off for Tresswise. Turn it on to read barcodes.'}
       </Text>
       <Button
         variant='secondary'
-        label='Open settings'
-        onPress={() => openSettings()}
+        icon='camera-outline'
+        label={canAskAgain ? 'Use the camera' : 'Open settings'}
+        onPress={() => (canAskAgain ? onRequest() : openSettings())}
         style={styles.permissionButton}
       />
     </Card>

@@ -21,11 +21,7 @@ export function BrandMark({ size = 64, label, style }) {
       style={style}
     >
       <Circle cx={50} cy={50} r={50} fill={colors.actionPrimary} />
-      <Path
-        d={TRESS_PATH}
-        transform='translate(50 11)'
-        fill={colors.surfacePage}
-      />
+      <Path d={TRESS_PATH} fill={colors.surfacePage} />
     </Drawing>
   );
 }

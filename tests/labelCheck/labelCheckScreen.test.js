@@ -118,7 +118,7 @@ describe('by barcode', () => {
 
   test('a denied camera offers the settings', async () => {
     const { deviceServices, user } = await renderLabelCheck({
-      permission: { granted: false },
+      permission: { granted: false, canAskAgain: false },
     });
 
     await user.press(screen.getByRole('button', { name: 'Open settings' }));
