@@ -1,5 +1,6 @@
 """These rows hold no personal data, so they stay unchanged when an order is anonymized."""
 
+import secrets
 import uuid
 from datetime import datetime
 from typing import TYPE_CHECKING
@@ -13,13 +14,16 @@ from tresswise.payments.gateway import PaymentStatus, RefundStatus
 if TYPE_CHECKING:
     from tresswise.orders.models import Order
 
+# With its prefix, a reference has the 30 characters that Hyperswitch's replies declare.
+REFERENCE_BYTE_COUNT = 13
+
 
 def create_payment_reference() -> str:
-    return f"pay_{uuid.uuid4().hex}"
+    return f"pay_{secrets.token_hex(REFERENCE_BYTE_COUNT)}"
 
 
 def create_refund_reference() -> str:
-    return f"ref_{uuid.uuid4().hex}"
+    return f"ref_{secrets.token_hex(REFERENCE_BYTE_COUNT)}"
 
 
 class Payment(IdMixin, CreatedAtMixin, Model):
