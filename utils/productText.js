@@ -23,8 +23,8 @@ export function isSoldOut({ priceMinor, isInStock }) {
 /** Short warnings about a product summary, the most serious first. */
 export function listProductWarnings(product) {
   return [
-    product.isBannedInEu && 'Banned in the EU',
-    product.hasExcludedIngredient && 'You exclude this',
+    product.isBannedInEu && 'EU-banned ingredient',
+    product.hasExcludedIngredient && 'Excluded ingredient',
     product.isJourneyActive &&
       product.journeyAvoidCount > 0 &&
       'Journey conflict',

@@ -19,10 +19,10 @@ function listBadges(entry, isJourneyActive) {
 }
 
 export function IngredientRow({ entry, isJourneyActive }) {
-  const { ingredientId, displayName, inciName, rawText, safetyScore } = entry;
+  const { ingredientId, displayName, rawText, safetyScore } = entry;
   const badges = listBadges(entry, isJourneyActive);
   const role = ingredientId ? entry.function : 'Not recognised';
-  const hasOtherLabelName = inciName && inciName !== displayName.toUpperCase();
+  const hasOtherLabelName = rawText.toUpperCase() !== displayName.toUpperCase();
 
   return (
     <Row

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAuth } from '../../contexts/AuthContext';
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { spacing } from '../../theme';
 import {
   describeMatchLevel,
@@ -16,6 +17,7 @@ import { MatchReasons } from './MatchReasons';
 /** The verdict on a product or a pasted label; `analysis` is either reply. */
 export function MatchCard({ analysis }) {
   const { match } = analysis;
+  const isCompact = useCompactScreen();
 
   if (!match) return <MatchInvitation analysis={analysis} />;
 
@@ -23,7 +25,7 @@ export function MatchCard({ analysis }) {
     <Card style={styles.card}>
       <View style={styles.summary}>
         <MatchRing
-          size='large'
+          size={isCompact ? 'medium' : 'large'}
           score={match.score}
           isLowerConfidence={match.isLowerConfidence}
         />
@@ -77,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
   },
-  titles: { flexGrow: 1, flexBasis: 110, gap: spacing.inline },
+  titles: { flexGrow: 1, flexBasis: 150, gap: spacing.inline },
 });

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLargeText } from '../../hooks/useLargeText';
@@ -54,6 +54,11 @@ export function CatalogScreen() {
     () => groupIntoRows(products ?? [], columnCount),
     [products, columnCount]
   );
+
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [category]);
 
   function clearFilters() {
     setSearch('');
@@ -119,6 +124,7 @@ export function CatalogScreen() {
   return (
     <>
       <ListScreen
+        ref={listRef}
         title='Catalogue'
         headerActions={<TabHeaderActions />}
         query={query}

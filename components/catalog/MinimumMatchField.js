@@ -5,7 +5,7 @@ import { useHairProfile } from '../../hooks/useHairProfile';
 import { spacing } from '../../theme';
 import { Chip, ChipRow, Text } from '../ui';
 
-const MINIMUM_SCORES = [0, 60, 70, 80, 90];
+const MINIMUM_SCORES = [0, 60, 70, 80];
 
 export function MinimumMatchField({ value, onChange }) {
   const { isSignedIn } = useAuth();

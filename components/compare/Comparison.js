@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useProduct } from '../../hooks/useProducts';
 import { useStyles } from '../../hooks/useStyles';
@@ -21,6 +22,7 @@ import { ComparisonRows } from './ComparisonRows';
 export function Comparison({ product, otherProductId, onChangePress }) {
   const styles = useStyles(createStyles);
   const isLargeText = useLargeText();
+  const isCompact = useCompactScreen();
   const otherQuery = useProduct(otherProductId);
   const products = [product, otherQuery.data];
 
@@ -33,8 +35,12 @@ export function Comparison({ product, otherProductId, onChangePress }) {
   }
 
   return (
-    // Enlarged, the pinned heading would leave no room for the rows.
-    <FormScreen title='Compare' stickyHeaderIndices={isLargeText ? [] : [0]}>
+    // With little room, a pinned heading would cover the rows.
+    <FormScreen
+      title='Compare'
+      contentStyle={styles.content}
+      stickyHeaderIndices={isLargeText || isCompact ? [] : [0]}
+    >
       <View style={styles.pinned}>
         <Card style={styles.headings}>
           {products.map((column, columnIndex) => (
@@ -75,22 +81,22 @@ function ColumnHeading({ product }) {
       <Text variant='caption' numberOfLines={1}>
         {brand}
       </Text>
-      <Text variant='label' numberOfLines={2}>
+      <Text variant='label' numberOfLines={3}>
         {name}
       </Text>
     </Touchable>
   );
 }
 
-const createStyles = ({ colors }) => ({
+const createStyles = ({ colors, shadows }) => ({
+  content: { paddingTop: 0 },
   pinned: {
-    marginTop: -spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.cardGap,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     backgroundColor: colors.surfacePage,
   },
-  headings: { flexDirection: 'row', gap: spacing.lg },
+  headings: { flexDirection: 'row', gap: spacing.lg, ...shadows.bar },
   column: { flex: 1 },
   visuals: {
     flexDirection: 'row',

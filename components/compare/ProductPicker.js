@@ -26,7 +26,7 @@ export function ProductPicker({ product, onSelect }) {
 
   function renderCandidate({ item }) {
     return (
-      <Card style={styles.card}>
+      <Card onPress={() => onSelect(item)} style={styles.card}>
         <ProductRow
           product={item}
           subtitle={formatProductPrice(item)}
@@ -38,7 +38,7 @@ export function ProductPicker({ product, onSelect }) {
               />
             )
           }
-          onPress={() => onSelect(item)}
+          onPress={null}
         />
       </Card>
     );

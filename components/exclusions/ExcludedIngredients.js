@@ -83,6 +83,13 @@ function IngredientSearch(resultProps) {
   );
 }
 
+function getSubtitle(ingredient) {
+  const { inciName, displayName } = ingredient;
+  return inciName === displayName.toUpperCase()
+    ? ingredient.function
+    : inciName;
+}
+
 function SearchResults({ search, excludedIngredients, onSelect }) {
   const query = useIngredientSearch(search);
   const excludedIds = excludedIngredients.map(({ id }) => id);
@@ -94,7 +101,7 @@ function SearchResults({ search, excludedIngredients, onSelect }) {
         key={ingredient.id}
         leading={<SafetyMark score={ingredient.safetyScore} />}
         title={ingredient.displayName}
-        subtitle={isExcluded ? 'Already excluded' : ingredient.inciName}
+        subtitle={isExcluded ? 'Already excluded' : getSubtitle(ingredient)}
         trailing={
           <Icon
             name={isExcluded ? 'checkmark-circle' : 'add-circle-outline'}

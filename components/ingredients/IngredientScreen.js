@@ -41,11 +41,13 @@ function IngredientDetails({ ingredient }) {
 
   return (
     <FadeIn style={styles.details}>
-      <PageHeading
-        overline={ingredient.function}
-        title={displayName}
-        description={hasOtherLabelName ? `On labels: ${inciName}` : undefined}
-      />
+      <PageHeading overline={ingredient.function} title={displayName} />
+      {hasOtherLabelName && (
+        <Text
+          variant='caption'
+          style={styles.labelName}
+        >{`On labels: ${inciName}`}</Text>
+      )}
       {ingredient.bannedInEu && (
         <Notice
           tone='critical'
@@ -70,11 +72,7 @@ function IngredientDetails({ ingredient }) {
           message={avoidReason}
         />
       ) : (
-        <Notice
-          tone='positive'
-          icon='leaf'
-          title="Not on the Journey's avoid list"
-        />
+        <Notice icon='leaf-outline' title="Not on the Journey's avoid list" />
       )}
       <HairEffects ingredient={ingredient} />
       <IngredientExclusionRow ingredient={ingredient} />
@@ -89,4 +87,7 @@ function IngredientDetails({ ingredient }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: spacing.cardGap } });
+const styles = StyleSheet.create({
+  details: { gap: spacing.cardGap },
+  labelName: { marginTop: -spacing.lg },
+});

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useLargeText } from '../../hooks/useLargeText';
+import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../theme';
 import {
   formatProductPrice,
   isSoldOut,
   listProductWarnings,
 } from '../../utils/productText';
-import { Badge, Card, Text } from '../ui';
+import { Card, Text } from '../ui';
 import { describeMatch, MatchRing } from '../visuals';
 import { ProductImage } from './ProductImage';
 
@@ -27,7 +27,7 @@ function describeProduct(product) {
 }
 
 export const ProductCard = memo(function ProductCard({ product, style }) {
-  const isLargeText = useLargeText();
+  const styles = useStyles(createStyles);
   const { match } = product;
 
   return (
@@ -37,16 +37,27 @@ export const ProductCard = memo(function ProductCard({ product, style }) {
       onPress={() => router.push(`/products/${product.id}`)}
       style={[styles.card, style]}
     >
-      <ProductImage product={product} />
+      <View>
+        <ProductImage product={product} />
+        <View style={styles.warnings}>
+          {listProductWarnings(product).map(warning => (
+            <Text
+              key={warning}
+              variant='micro'
+              color='statusCritical'
+              align='center'
+              style={styles.warning}
+            >
+              {warning}
+            </Text>
+          ))}
+        </View>
+      </View>
       <View style={styles.details}>
         <Text variant='caption' numberOfLines={1}>
           {product.brand}
         </Text>
-        <Text
-          variant='label'
-          numberOfLines={isLargeText ? 4 : 2}
-          style={styles.name}
-        >
+        <Text variant='label' numberOfLines={3} style={styles.name}>
           {product.name}
         </Text>
         <View style={styles.footer}>
@@ -66,31 +77,28 @@ export const ProductCard = memo(function ProductCard({ product, style }) {
           )}
         </View>
       </View>
-      <View style={styles.warnings}>
-        {listProductWarnings(product).map(warning => (
-          <Badge key={warning} tone='critical' label={warning} />
-        ))}
-      </View>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({
+const createStyles = ({ colors }) => ({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   details: { flexGrow: 1, gap: spacing.xxs, padding: spacing.md },
-  name: { flexGrow: 1, minHeight: 36 },
+  name: { minHeight: 36 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginTop: spacing.xs,
+    marginTop: 'auto',
+    paddingTop: spacing.xs,
   },
   price: { flex: 1 },
   warnings: {
     position: 'absolute',
-    top: spacing.inline,
-    left: spacing.inline,
-    right: spacing.inline,
-    gap: spacing.xs,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.tintCritical,
   },
+  warning: { padding: spacing.xs },
 });

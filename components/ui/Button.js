@@ -26,7 +26,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const contentColor = CONTENT_COLORS[variant];
+  const contentColor = disabled ? 'contentTertiary' : CONTENT_COLORS[variant];
   const isSmall = size === 'small';
 
   return (
@@ -36,9 +36,8 @@ export function Button({
       disabled={disabled || isBusy}
       style={[
         styles.button,
-        styles[variant],
+        styles[disabled && variant !== 'tertiary' ? 'secondary' : variant],
         isSmall && styles.small,
-        isBusy && styles.busy,
         style,
       ]}
       {...props}
@@ -73,13 +72,14 @@ const createStyles = ({ colors, shadows }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
+    // The label's color shows the disabled state and stays legible.
+    opacity: 1,
   },
   primary: { backgroundColor: colors.actionPrimary, ...shadows.primaryButton },
   secondary: { backgroundColor: colors.surfaceInset },
   tertiary: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   destructive: { backgroundColor: colors.statusCritical },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.cardGap },
-  busy: { opacity: 1 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { spacing } from '../../theme';
 import { Illustration } from '../visuals/Illustration';
 import { Button } from './Button';
 import { Text } from './Text';
-
-const MAXIMUM_ILLUSTRATION_SIZE = 220;
 
 /** `illustration` is an Illustration name or an element. */
 export function EmptyState({
@@ -17,21 +16,28 @@ export function EmptyState({
   onActionPress,
   children,
 }) {
-  const { height } = useWindowDimensions();
-  const illustrationSize = Math.min(MAXIMUM_ILLUSTRATION_SIZE, height / 4);
+  const isCompact = useCompactScreen();
 
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isCompact && styles.compactState]}>
       {typeof illustration === 'string' ? (
-        <Illustration name={illustration} size={illustrationSize} />
+        <Illustration name={illustration} size={isCompact ? 104 : 200} />
       ) : (
         illustration
       )}
-      <Text variant='title' role='heading' align='center'>
+      <Text
+        variant={isCompact ? 'heading' : 'title'}
+        role='heading'
+        align='center'
+      >
         {title}
       </Text>
       {message ? (
-        <Text align='center' style={styles.message}>
+        <Text
+          variant={isCompact ? 'detail' : 'body'}
+          align='center'
+          style={styles.message}
+        >
           {message}
         </Text>
       ) : null}
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compactState: { gap: spacing.xs, paddingVertical: 0 },
   message: { maxWidth: 320 },
   actions: { minWidth: 200, gap: spacing.sm, marginTop: spacing.md },
 });

@@ -93,6 +93,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
           disabled={disabled}
           hitSlop={spacing.md}
           thumbColor={lightColors.surfaceRaised}
+          activeThumbColor={lightColors.surfaceRaised}
           trackColor={{
             false: colors.borderControl,
             true: colors.actionPrimary,

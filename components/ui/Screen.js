@@ -56,7 +56,9 @@ export function FormScreen({
             styles.viewport,
             {
               paddingTop: paddingTop - spacing.cardGap,
-              paddingBottom: paddingBottom - spacing.lg,
+              paddingBottom: frameProps.actionBar
+                ? paddingBottom - spacing.lg
+                : 0,
             },
           ]}
         >
@@ -68,6 +70,7 @@ export function FormScreen({
             contentContainerStyle={[
               styles.content,
               styles.formContent,
+              !frameProps.actionBar && { paddingBottom },
               contentStyle,
             ]}
           >

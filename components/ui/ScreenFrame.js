@@ -58,6 +58,10 @@ export function ScreenFrame({
   );
   const [actionBarHeight, setActionBarHeight] = useState(0);
 
+  const headerOpacity = translateY.interpolate({
+    inputRange: [-HEADER_TRAVEL, 0],
+    outputRange: [0, 1],
+  });
   const bottomBarHeight = isTabScreen ? sizes.tabBar : 0;
   const contentPadding = {
     paddingTop: topBarsHeight + spacing.cardGap,
@@ -77,19 +81,29 @@ export function ScreenFrame({
             if (layout.width > 0) setTopBarsHeight(layout.height);
           }}
         >
+          {hasHeader && <View style={styles.topStrip} />}
           {hasHeader && (
-            <Header
-              title={title}
-              onBack={hasBackButton && !isTabScreen ? onBack : undefined}
-              leading={
-                isTabScreen && <BrandMark size={30} style={styles.brandMark} />
-              }
-              actions={headerActions}
-            />
+            <Animated.View style={{ opacity: headerOpacity }}>
+              <Header
+                title={title}
+                onBack={hasBackButton && !isTabScreen ? onBack : undefined}
+                leading={
+                  isTabScreen && (
+                    <BrandMark size={30} style={styles.brandMark} />
+                  )
+                }
+                actions={headerActions}
+              />
+            </Animated.View>
           )}
           <OfflineBanner />
         </Animated.View>
         {children(contentPadding)}
+        {(isTabScreen || Boolean(actionBar)) && (
+          <View
+            style={[styles.bottomStrip, { height: bottomOffset + radii.sheet }]}
+          />
+        )}
         {actionBar ? (
           <FloatingBar
             style={[styles.actionBar, { bottom: bottomOffset }]}
@@ -116,6 +130,22 @@ const createStyles = ({ colors }) => ({
     zIndex: 1,
     gap: spacing.sm,
     paddingTop: spacing.sm,
+  },
+  // The strips hide scrolled content between a bar and the edge of the screen.
+  topStrip: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: spacing.sm + sizes.header / 2,
+    backgroundColor: colors.surfacePage,
+  },
+  bottomStrip: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surfacePage,
   },
   brandMark: { marginLeft: spacing.inline },
   actionBar: {

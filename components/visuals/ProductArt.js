@@ -25,7 +25,7 @@ const BACKDROP_SHAPES = [
 function selectOption(options, seed) {
   let hash = 7;
   for (const character of seed) {
-    hash = (hash * 131 + character.codePointAt(0)) % 1000003;
+    hash = (hash * 1231 + character.codePointAt(0)) % 1000003;
   }
   return options[hash % options.length];
 }

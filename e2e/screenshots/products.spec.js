@@ -42,7 +42,15 @@ const scrollToText =
     page
       .getByText(text)
       .first()
-      .evaluate(element => element.scrollIntoView());
+      .evaluate(element => {
+        let scrollView = element;
+        while (getComputedStyle(scrollView).overflowY !== 'auto') {
+          scrollView = scrollView.parentElement;
+        }
+        scrollView.scrollTop +=
+          element.getBoundingClientRect().top -
+          scrollView.getBoundingClientRect().top;
+      });
 
 captureScreen('product', {
   path: getMatchedProductPath,
