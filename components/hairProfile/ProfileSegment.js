@@ -9,7 +9,6 @@ import {
   QueryView,
   Row,
   RowGroup,
-  Skeleton,
   SkeletonList,
 } from '../ui';
 import { FeatureCard } from './FeatureCard';
@@ -22,12 +21,7 @@ export function ProfileSegment() {
   return (
     <QueryView
       query={profileQuery}
-      skeleton={
-        <>
-          <Skeleton height={240} />
-          <SkeletonList count={2} height={200} />
-        </>
-      }
+      skeleton={<SkeletonList count={3} height={220} />}
     >
       {profile => (profile ? <HairProfile profile={profile} /> : <NoProfile />)}
     </QueryView>

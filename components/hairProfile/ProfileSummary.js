@@ -12,12 +12,10 @@ import {
 import { Button, Card, Notice, Text } from '../ui';
 import { CurlDrawing } from '../visuals';
 
-function describeUnknownTests(testTypes) {
-  if (testTypes.length === 1) {
-    return `Matches show lower confidence until you test your ${testTypes[0]}.`;
-  }
-  const list = `${testTypes.slice(0, -1).join(', ')} and ${testTypes.at(-1)}`;
-  return `Matches show lower confidence until you test your ${list}.`;
+function formatList(items) {
+  return items.length === 1
+    ? items[0]
+    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
 export function ProfileSummary({ profile }) {
@@ -42,7 +40,9 @@ export function ProfileSummary({ profile }) {
         </View>
       </View>
       {unknownTests.length > 0 && (
-        <Notice message={describeUnknownTests(unknownTests)} />
+        <Notice
+          message={`Matches show lower confidence until you test your ${formatList(unknownTests)}.`}
+        />
       )}
       <Button label='See my matches' onPress={() => router.navigate('/home')} />
     </Card>
@@ -53,8 +53,7 @@ const createStyles = ({ colors }) => ({
   card: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   drawing: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.lg,
+    padding: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceSelected,
   },

@@ -3,39 +3,37 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useBarBottomOffset } from '../../hooks/useBarBottomOffset';
-import { radii, spacing, themes } from '../../theme';
+import { useStyles } from '../../hooks/useStyles';
+import { radii, spacing } from '../../theme';
 import { goBack, Header } from '../ui';
 import { FloatingBar } from '../ui/FloatingBar';
 
-const { colors } = themes.dark;
-
-/** A page in the dark palette: `background` fills it, `panel` floats on it. */
+/** A full-screen page: `background` fills it, `panel` floats on it. */
 export function CameraFrame({ background, panel, children }) {
+  const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const statusBarHeight = useSafeAreaInsets().top;
   const paddingBottom = useBarBottomOffset();
 
   return (
-    <ThemeProvider scheme='dark'>
-      <View style={[styles.page, { paddingBottom }]}>
-        {isFocused && <StatusBar style='light' />}
-        <View style={[StyleSheet.absoluteFill, { top: statusBarHeight }]}>
-          {background}
-        </View>
-        <View style={{ marginTop: statusBarHeight + spacing.sm }}>
-          <Header title='Hair scan' onBack={goBack} />
-        </View>
-        <View style={styles.content}>{children}</View>
-        <FloatingBar style={styles.panel}>{panel}</FloatingBar>
+    <View style={[styles.page, { paddingBottom }]}>
+      {isFocused && <StatusBar style='light' />}
+      <View style={[StyleSheet.absoluteFill, { top: statusBarHeight }]}>
+        {background}
       </View>
-    </ThemeProvider>
+      <View style={[styles.header, { marginTop: statusBarHeight }]}>
+        <Header title='Hair scan' onBack={goBack} />
+      </View>
+      <View style={styles.content}>{children}</View>
+      <FloatingBar style={styles.panel}>{panel}</FloatingBar>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.surfacePage },
+const createStyles = ({ colors }) => ({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfacePage },
+  header: { zIndex: 1, paddingTop: spacing.sm },
   content: { flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
   panel: {
     gap: spacing.md,

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { G, Path, Rect } from 'react-native-svg';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useStyles } from '../../hooks/useStyles';
 import { Drawing } from '../visuals/Drawing';
 
 const WIDTH = 220;
@@ -16,33 +17,42 @@ const SKETCH_PATHS = {
 
 export function FramingGuide({ shotLabel }) {
   const { colors } = useTheme();
-  const frame = { x: 4, y: 4, width: WIDTH - 8, height: HEIGHT - 8, rx: 56 };
-  const sketch = SKETCH_PATHS[shotLabel];
+  const styles = useStyles(createStyles);
 
   return (
     <View style={styles.area}>
-      <Drawing
-        label='Frame to fill with your hair'
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        style={styles.guide}
-      >
-        <G fill='none' strokeLinecap='round' strokeLinejoin='round'>
-          {/* The dark outline keeps the guide visible over a bright scene. */}
-          <G stroke={colors.backdrop} strokeWidth={6}>
-            <Rect {...frame} strokeDasharray='12 12' />
-            <Path d={sketch} opacity={0.6} />
-          </G>
-          <G stroke={colors.contentPrimary} strokeWidth={3}>
-            <Rect {...frame} strokeDasharray='12 12' />
-            <Path d={sketch} opacity={0.7} strokeWidth={2.5} />
-          </G>
-        </G>
-      </Drawing>
+      <View style={styles.frame}>
+        <Drawing
+          label='Frame to fill with your hair'
+          width='100%'
+          height='100%'
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        >
+          <Path
+            d={SKETCH_PATHS[shotLabel]}
+            fill='none'
+            stroke={colors.contentPrimary}
+            strokeWidth={2.5}
+            strokeLinecap='round'
+            opacity={0.75}
+          />
+        </Drawing>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  guide: { flex: 1, width: WIDTH, maxHeight: HEIGHT },
+const createStyles = ({ colors }) => ({
+  area: { flex: 1, zIndex: -1, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    flex: 1,
+    width: WIDTH,
+    maxHeight: HEIGHT,
+    borderRadius: 48,
+    borderWidth: 2.5,
+    borderStyle: 'dashed',
+    borderColor: colors.contentPrimary,
+    // The spread dims the whole preview outside the frame.
+    boxShadow: `0 0 0 600px ${colors.backdrop}`,
+  },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { pickPhoto } from '../../services/photos';
 import { AnalysisView } from './AnalysisView';
@@ -22,6 +23,7 @@ export function ScanFlow({ onScanCreated }) {
   const hasPhotos = photos.acceptedUris.length > 0;
   const isDenied = permission?.granted === false;
   const isCameraUnavailable = isDenied || hasCameraFailed;
+  const isExplanationShown = isCameraUnavailable && !hasPhotos;
 
   function addGalleryPhoto() {
     photos.addPhoto(pickPhoto, { opensNextShot: false });
@@ -33,7 +35,7 @@ export function ScanFlow({ onScanCreated }) {
         <AnalysisView uris={photos.acceptedUris} submission={submission} />
       );
     }
-    if (isCameraUnavailable && !hasPhotos) {
+    if (isExplanationShown) {
       return (
         <CameraUnavailable
           isDenied={isDenied}
@@ -56,7 +58,7 @@ export function ScanFlow({ onScanCreated }) {
   }
 
   return (
-    <>
+    <ThemeProvider scheme={isExplanationShown ? undefined : 'dark'}>
       {renderStep()}
       {photos.rejection && (
         <RetakeSheet
@@ -66,6 +68,6 @@ export function ScanFlow({ onScanCreated }) {
         />
       )}
       <DiscardPhotosDialog hasPhotos={hasPhotos} />
-    </>
+    </ThemeProvider>
   );
 }

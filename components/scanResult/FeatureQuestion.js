@@ -5,13 +5,13 @@ import { EndsDrawing, StrandRollDrawing } from './answerDrawings';
 
 const QUESTIONS = {
   thickness: {
-    question: 'Roll one strand between your fingers. What do you feel?',
+    question: 'Roll one strand between your fingers. How does it feel?',
     Drawing: StrandRollDrawing,
     layout: 'row',
     answers: {
-      fine: 'Almost nothing',
-      medium: 'A soft thread',
-      coarse: 'A firm wire',
+      fine: 'Barely there',
+      medium: 'Like thread',
+      coarse: 'Firm, wiry',
     },
   },
   damage: {

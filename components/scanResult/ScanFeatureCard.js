@@ -21,6 +21,11 @@ import {
 import { ConfidenceMeter } from './ConfidenceMeter';
 import { CurlChoices, FeatureQuestion } from './FeatureQuestion';
 
+function listSimilarPatterns(pattern) {
+  // Type 1 has no letters, so it is compared with the loosest waves.
+  return pattern === '1' ? ['1', '2A'] : getCurlFamily(pattern).patterns;
+}
+
 /** One scanned value, with its confidence and the ways to settle it. */
 export function ScanFeatureCard({ scan, feature, isMissing }) {
   const correction = useCorrectScan(scan.id);
@@ -60,7 +65,7 @@ export function ScanFeatureCard({ scan, feature, isMissing }) {
       return (
         <CurlChoices
           label='Which drawing is closest to your hair?'
-          patterns={getCurlFamily(scan.curlPattern).patterns}
+          patterns={listSimilarPatterns(scan.curlPattern)}
           value={answer}
           onChange={saveAnswer}
         />

@@ -11,8 +11,8 @@ import {
   QueryView,
   Screen,
   SignInPrompt,
-  Skeleton,
   SkeletonList,
+  Text,
 } from '../ui';
 import { ScanFeatureCard } from './ScanFeatureCard';
 import { ScanSummary } from './ScanSummary';
@@ -45,16 +45,18 @@ function ScanResult({ scanId }) {
   return (
     <Screen
       title={TITLE}
-      actionBar={scan?.isCurrent && <NextStep disabled={isPatternMissing} />}
+      actionBar={
+        scan?.isCurrent && (
+          <>
+            <CheckReminder scan={scan} isPatternMissing={isPatternMissing} />
+            <NextStep disabled={isPatternMissing} />
+          </>
+        )
+      }
     >
       <QueryView
         query={scanQuery}
-        skeleton={
-          <>
-            <Skeleton height={250} />
-            <SkeletonList count={3} height={130} />
-          </>
-        }
+        skeleton={<SkeletonList count={3} height={240} />}
       >
         {() => (
           <>
@@ -74,6 +76,23 @@ function ScanResult({ scanId }) {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function CheckReminder({ scan, isPatternMissing }) {
+  const checkCount = Object.values(scan.needsCheck).filter(Boolean).length;
+  const questions =
+    checkCount === 1 ? '1 quick check' : `${checkCount} quick checks`;
+
+  if (checkCount === 0) {
+    return null;
+  }
+  return (
+    <Text variant='caption' color='statusCaution' align='center'>
+      {isPatternMissing
+        ? 'Pick your pattern to continue'
+        : `${questions} can sharpen your matches`}
+    </Text>
   );
 }
 

@@ -27,11 +27,11 @@ export function ScanSummary({ scan, isPatternMissing }) {
         <AnalyzedPhoto photo={photo} style={styles.photo} />
         <View style={styles.pattern}>
           {isPatternMissing ? (
-            <Illustration name='profile' size={110} />
+            <Illustration name='scan' size={110} />
           ) : (
             <CurlDrawing pattern={scan.curlPattern} height={124} />
           )}
-          <Text variant='display' role='heading' align='center'>
+          <Text variant='title' role='heading' align='center'>
             {isPatternMissing ? 'Styled' : getCurlFamily(scan.curlPattern).name}
           </Text>
           <Text variant='caption' align='center'>

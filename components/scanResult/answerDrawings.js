@@ -1,4 +1,4 @@
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { Drawing } from '../visuals/Drawing';
@@ -10,6 +10,9 @@ const ROUND_STROKE = {
 };
 
 const STRAND_WIDTHS = { fine: 0.9, medium: 2.2, coarse: 4.2 };
+
+const FINGER_PATH = 'M1.6 22H22a7.5 7.5 0 0 1 0 15H0.4A32 32 0 0 1 1.6 22Z';
+const THUMB_PATH = 'M63.6 27H43.5a9 9 0 0 0 0 18H61.2A32 32 0 0 0 63.6 27Z';
 
 const WHOLE_END = 'M0 0C2 10 -2 20 0 38';
 const SPLIT_END = 'M0 0C2 10 -1 18 0 27L-4 38M0 27L4 37';
@@ -34,33 +37,28 @@ function AnswerDrawing({ size, children }) {
   );
 }
 
-/** A strand pinched between a finger and thumb. */
+/** A strand rolled between a finger and thumb. */
 export function StrandRollDrawing({ level }) {
   const { artColors } = useTheme();
 
   return (
     <AnswerDrawing size={60}>
+      <Path d={FINGER_PATH} fill={artColors.skin} />
+      <Path d={THUMB_PATH} fill={artColors.skinShade} />
+      <G fill={artColors.roseLight}>
+        <Rect x={15} y={24.5} width={11.5} height={10} rx={4.5} />
+        <Rect x={38} y={30} width={12.5} height={12} rx={5.5} />
+      </G>
       <G {...ROUND_STROKE}>
         <Path
-          d='M15 52Q30 52 35 39'
-          stroke={artColors.skinShade}
-          strokeWidth={9}
-        />
-        <Path
-          d='M44 7C33 17 44 26 39 35S46 48 41 58'
+          d='M37 6C27 15 33 24 32 33S37 49 27 58'
           stroke={artColors.strand}
           strokeWidth={STRAND_WIDTHS[level]}
         />
         <Path
-          d='M13 50Q8 30 20 25Q29 23 34 31'
-          stroke={artColors.skin}
-          strokeWidth={8.5}
-        />
-        <Path d='M15 48L14 43' stroke={artColors.skin} strokeWidth={13} />
-        <Path
-          d='M49 28Q53 34 49 41'
+          d='M18 42V50L15 47M18 50L21 47M46 22V14L43 17M46 14L49 17'
           stroke={artColors.gold}
-          strokeWidth={1.8}
+          strokeWidth={1.6}
         />
       </G>
     </AnswerDrawing>

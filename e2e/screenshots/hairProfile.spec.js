@@ -85,7 +85,7 @@ captureScreen('hair-tests', {
       readyText: 'The stretch test',
       act: async ({ page }) => {
         await page.getByRole('button', { name: 'Start timer' }).click();
-        await page.getByText("Time's up").waitFor();
+        await page.getByText("Time's up").waitFor({ timeout: 30_000 });
       },
       isScrolledToEnd: true,
     },
