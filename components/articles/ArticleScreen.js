@@ -91,5 +91,5 @@ const createStyles = ({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surfacePage,
   },
-  divider: { marginTop: spacing.sm },
+  divider: { marginVertical: spacing.sm },
 });
