@@ -22,6 +22,7 @@ from tresswise.labels.parser import LabelEntry, LabelParser
         ("정제수", "AQUA"),
         ("Deionised Water", "AQUA"),
         ("Coconut-derived Cetyl Alcohol", "CETYL ALCOHOL"),
+        ("Phthalate-Free Fragrance", "PARFUM"),
         ("Glycerin USP", "GLYCERIN"),
         ("Cold-Pressed Organic Cocos Nucifera (Coconut) Oil", "COCOS NUCIFERA OIL"),
         ("Cocos Nucifera Coconut Oil", "COCOS NUCIFERA OIL"),
@@ -88,6 +89,8 @@ def test_similar_chemical_stays_unrecognized(text):
         "Rose Flower Water",
         "Hydrogenated Coconut Oil",
         "Keratin Amino Acids",
+        "Hydrogenated Coco (Cocos Nucifera) Oil",
+        "Behenyl Alcohol (Coconut, Palm derived)",
         "Tocopheryl Linoleate (Vitamin E)",
     ],
 )

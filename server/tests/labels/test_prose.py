@@ -74,3 +74,7 @@ def test_unknown_ingredient_keeps_its_index(label):
 @pytest.mark.parametrize("text", ["Zorbax", "CI 12345", "BG", "알로에", "Milk Cream"])
 def test_unknown_last_entry_is_listed(text):
     assert read_names(f"Aqua, {text}") == ["AQUA", f"?{text}"]
+
+
+def test_unknown_entry_after_an_aside_is_listed():
+    assert read_names("Aqua, for your hair, Zorbax") == ["AQUA", "?Zorbax"]

@@ -87,6 +87,16 @@ def test_label_without_separators_prefers_longest_names():
     ]
 
 
+def test_name_before_a_missing_comma_is_not_taken_for_a_common_name():
+    label = "Glyceryl Stearate Cocos Nucifera (Coconut) Oil"
+
+    assert read_names(label) == ["GLYCERYL STEARATE", "COCOS NUCIFERA OIL"]
+
+
+def test_unspaced_hyphens_divide_a_list():
+    assert read_names("Aqua-Coco-Glucoside-Glycerin") == ["AQUA", "COCO-GLUCOSIDE", "GLYCERIN"]
+
+
 def test_one_missing_comma_is_restored():
     assert read_names("Aqua, Citric Acid Linalool") == ["AQUA", "CITRIC ACID", "LINALOOL"]
 

@@ -37,7 +37,13 @@ CATEGORIES_BY_KEY = {
 BOOLEANS = dict.fromkeys(("yes", "y", "true", "1"), True) | dict.fromkeys(
     ("no", "n", "false", "0"), False
 )
-MILLILITERS_BY_UNIT = {"": 1, "ml": 1, "cl": 10, "l": 1000, "fl oz": Decimal("29.5735")}
+MILLILITERS_BY_UNIT: dict[str, int | Decimal] = {
+    "": 1,
+    "ml": 1,
+    "cl": 10,
+    "l": 1000,
+    "fl oz": Decimal("29.5735"),
+}
 
 _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?e\+?\d+", re.IGNORECASE)
 _BARCODE = re.compile(r"""(?:'|=")?([0-9][0-9\s-]*)(?:[.,]0+)?"?""")
@@ -117,7 +123,7 @@ def parse_price(text: str, currency: str) -> int:
     unit = f"{match[1]}{match[3]}".strip().upper()
     symbol = get_currency_symbol(currency, "en").upper()
     if unit not in ("", currency, symbol, symbol[-1]):
-        raise CellError(f"The price {quote_cell(text)} is not in the store's currency, {currency}.")
+        raise CellError(f"The price {quote_cell(text)} is not a number in {currency}.")
     precision = get_currency_precision(currency)
     digits = match[2].strip()
     if precision and _THOUSANDS_OR_DECIMALS.fullmatch(digits) and precision != 3:

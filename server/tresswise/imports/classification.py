@@ -16,8 +16,8 @@ _OTHER_CLASSES = (
     (
         "sulfate_surfactant",
         re.compile(
-            r"(?:\b(?:ALKYL|CAPRYLYL|DECYL|TRIDECYL|LAURYL|MYRISTYL|OLEYL|TALLOW|COCO\S*)"
-            r"|ETH(?:-\d+)?)[ -]SULFATE\b"
+            r"(?:\b(?:ALKYL|CAPRYLYL|DECYL|TRIDECYL|LAURYL|MYRISTYL|OLEYL|TALLOW|COCO\S*"
+            r"|CETYL|CETEARYL|STEARYL)|(?:ETH|XYNOL)(?:-\d+)?)[ -]SULFATE\b"
         ),
     ),
     ("drying_alcohol", re.compile(r"^(?:SD ALCOHOL|ALCOHOL DENAT)")),
@@ -27,6 +27,7 @@ _OTHER_CLASSES = (
         re.compile(r"^(?!.*(?:PEG|PPG|POLYGLYCERYL|EMULSIFYING))(?:CERA .*|.*(?:WAX|\bCERA))$"),
     ),
 )
+_ESSENTIAL_OIL = re.compile(r"\b(?:BARK|FLOWER|HERB|LEAF|NEEDLE|PEEL|TWIG|WOOD)(?:/\w+)* OIL$")
 _GROUP_PATTERNS = {
     ExclusionGroup.ISOTHIAZOLINONE: re.compile(r"ISOTHIAZOLINONE"),
     ExclusionGroup.FORMALDEHYDE_RELEASER: re.compile(
@@ -51,8 +52,11 @@ def find_class_key(inci_name: str) -> str | None:
 
 def find_exclusion_groups(inci_name: str, functions: Collection[str]) -> list[ExclusionGroup]:
     groups = [group for group, pattern in _GROUP_PATTERNS.items() if pattern.search(inci_name)]
+    return [ExclusionGroup.FRAGRANCE, *groups] if _is_scent(inci_name, functions) else groups
+
+
+def _is_scent(inci_name: str, functions: Collection[str]) -> bool:
+    if _ESSENTIAL_OIL.search(inci_name):
+        return True
     # CosIng also lists FRAGRANCE, once called masking, as a side function of unscented substances.
-    is_scent = "PERFUMING" in functions or (
-        "FRAGRANCE" in functions and (len(functions) == 1 or inci_name.endswith(" OIL"))
-    )
-    return [ExclusionGroup.FRAGRANCE, *groups] if is_scent else groups
+    return "PERFUMING" in functions or set(functions) == {"FRAGRANCE"}

@@ -2,6 +2,7 @@
 
 import html
 import re
+import unicodedata
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -21,6 +22,7 @@ OPEN_BEAUTY_FACTS_CREDIT = (
     "made available under the Open Database License (ODbL)."
 )
 
+TEXT_FIELDS = {"name", "brand", "label_text", "source_credit"}
 COLUMNS: Columns = {
     "barcode": ["barcode", "gtin", "ean", "ean 13", "upc", "code"],
     "name": ["name", "product name", "product name en", "product", "title"],
@@ -99,7 +101,10 @@ def _check_price_headers(table: Table, currency: str) -> None:
 def _convert_row(table_row: TableRow, currency: str, is_open_beauty_facts: bool) -> ProductRow:
     if table_row.error:
         return ProductRow(table_row.number, error=table_row.error)
-    texts = table_row.cells
+    texts = {
+        key: unicodedata.normalize("NFC" if key in TEXT_FIELDS else "NFKC", text)
+        for key, text in table_row.cells.items()
+    }
     if is_open_beauty_facts:
         texts = _adapt_open_beauty_facts_cells(texts)
     row = ProductRow(table_row.number)

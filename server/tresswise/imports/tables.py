@@ -73,13 +73,15 @@ def read_table(content: bytes, columns: Columns) -> Table:
         raise ImportFileError(
             "This is an old or password-protected workbook. Save it as XLSX without a password."
         )
-    sheets = _read_workbook(content) if content.startswith(ZIP_SIGNATURE) else _read_csv(content)
+    is_csv = not content.startswith(ZIP_SIGNATURE)
+    sheets = _read_csv(content) if is_csv else _read_workbook(content)
     for rows in sheets:
         for header in itertools.islice(rows, MAX_HEADER_ROW_NUMBER):
             column_indexes = _find_columns(header.cells, columns)
             if len(column_indexes) >= MIN_HEADER_COLUMN_COUNT:
                 _check_headers_are_distinct(header.cells, column_indexes)
-                return Table(header.cells, column_indexes, _read_body(rows, header, column_indexes))
+                body = _read_body(rows, header, column_indexes, is_csv)
+                return Table(header.cells, column_indexes, body)
     examples = ", ".join(headers[0] for headers in list(columns.values())[:5])
     raise ImportFileError(f"No header row was found. It should name columns such as {examples}.")
 
@@ -106,15 +108,26 @@ def _check_headers_are_distinct(headers: list[str], column_indexes: dict[str, li
 
 
 def _read_body(
-    sheet_rows: Iterator[SheetRow], header: SheetRow, column_indexes: dict[str, list[int]]
+    sheet_rows: Iterator[SheetRow],
+    header: SheetRow,
+    column_indexes: dict[str, list[int]],
+    is_csv: bool,
 ) -> list[TableRow]:
-    rows: list[TableRow] = []
-    for number, cells, error in sheet_rows:
-        if not (error or any(cells)) or cells == header.cells:
-            continue
-        if len(rows) == MAX_ROW_COUNT:
-            raise ImportFileError(f"The file has more than {MAX_ROW_COUNT:,} rows. Split it.")
-        if any(cells[len(header.cells) :]):
+    filled_rows = (
+        row for row in sheet_rows if (row.error or any(row.cells)) and row.cells != header.cells
+    )
+    body = list(itertools.islice(filled_rows, MAX_ROW_COUNT + 1))
+    if len(body) > MAX_ROW_COUNT:
+        raise ImportFileError(f"The file has more than {MAX_ROW_COUNT:,} rows. Split it.")
+    # An unquoted comma shifts cells even when the surplus one is empty. Only a delimiter at the
+    # end of every row is harmless.
+    header_width = len(header.cells)
+    has_trailing_delimiter = all(len(row.cells) > header_width for row in body if not row.error)
+
+    rows = []
+    for number, cells, error in body:
+        surplus_cells = cells[header_width:]
+        if is_csv and surplus_cells and (any(surplus_cells) or not has_trailing_delimiter):
             error = "The row has more cells than the header. Put quotes around text with commas."
         values: dict[str, str] = {}
         for field, indexes in column_indexes.items():
@@ -178,7 +191,7 @@ def _read_workbook(content: bytes) -> Iterator[Iterator[SheetRow]]:
         raise ImportFileError(DAMAGED_WORKBOOK_MESSAGE) from error
     for sheet in workbook.worksheets:
         if sheet.sheet_state == "visible":
-            sheet.reset_dimensions()  # type: ignore[attr-defined]
+            sheet.reset_dimensions()
             yield _read_sheet_rows(sheet.iter_rows(values_only=True))
 
 

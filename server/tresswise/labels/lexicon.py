@@ -2,6 +2,8 @@
 
 import re
 
+MAX_COMMON_NAME_WORD_COUNT = 5
+
 
 def _build_word_set(words: str) -> frozenset[str]:
     return frozenset(words.split())
@@ -64,12 +66,25 @@ PROSE_WORDS = _build_word_set("""
     ojos olhos para por producto sin uso capelli occhi prodotto senza
 """)
 
+_CHEMICAL_PREFIX = re.compile(
+    r"^(?:peg|ppg|hydro[gl].*ed|saponified)$|..(?:yl|eth|onium|amic)$|sodium$"
+)
 # Endings of the last word of a chemical name: sulfate, chloride, dimethicone, copolymer.
 NAME_ENDING = re.compile(r"..(?:ates?|ides?|ite|[aeio]ne|ols?|al|in|ose|polymer|paraben)$")
 # Endings that cannot start a name, because a cation or a radical comes first.
 DEPENDENT_ENDING = re.compile(r"..(?:ates?|ides?|ite|polymer|quat)$")
 # Endings of a word that needs the word after it: cetyl, citric, sodium, hydrolyzed, coco.
 MODIFIER_ENDING = re.compile(r"..(?:yl|ic|ium|eth|[^e]ed|oxy|o|ylene|idene|ylol)$")
+
+
+def is_common_name(words: list[str]) -> bool:
+    """Return whether `words` may be an everyday name, rather than a derivative or several names."""
+    return (
+        len(words) <= MAX_COMMON_NAME_WORD_COUNT
+        and not any(map(_CHEMICAL_PREFIX.search, words))
+        and not any(map(is_name_ending, words[:-1]))
+        and not any(map(DEPENDENT_ENDING.search, words[-1:]))
+    )
 
 
 def is_name_ending(word: str) -> bool:

@@ -81,7 +81,9 @@ class LabelParser:
     def _read_list(self, text: str, depth: int = 0) -> list[Candidate]:
         candidates: list[Candidate] = []
         for fragment, match in self._join_fragments(split_fragments(text)):
-            names = [(fragment.text, match)] if match else self._read_fragment(fragment.text)
+            names: list[Name] = (
+                [(fragment.text, match)] if match else self._read_fragment(fragment.text)
+            )
             if _is_sentence_about_ingredient(fragment, names):
                 names = [(fragment.text, None)]
             if "(" in fragment.text and depth < MAX_REMARK_DEPTH:
@@ -173,7 +175,6 @@ def _is_synonym_remark(text: str, remark: re.Match[str]) -> bool:
     """Return whether `remark` names the whole entry, as in "Brilliant Blue (CI 42090)"."""
     if split_words(REMARK.sub("", text[remark.end() :])):
         return False
-    outer_words = split_words(text[: remark.start()])
     # "Ascorbyl Linoleate (Vitamin C)" and "Cetyl Laurate (Coconut Oil)" name only a source.
-    is_chemical_name = outer_words and lexicon.DEPENDENT_ENDING.search(outer_words[-1])
-    return not is_chemical_name or remark[1].upper().startswith("CI")
+    outer_words = split_words(REMARK.sub(" ", text[: remark.start()]))
+    return lexicon.is_common_name(outer_words) or remark[1].upper().startswith("CI")

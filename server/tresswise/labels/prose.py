@@ -45,9 +45,11 @@ def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
         if _is_code(words) or _is_heading(candidate, words):
             continue
         is_footnote = not has_starred_entries and _is_footnote(candidate, words)
-        follows_prose = is_negated or is_footnote or _is_prose(candidate, words, follows_prose)
-        if not follows_prose:
+        is_prose = is_negated or is_footnote or _is_prose(candidate, words, follows_prose)
+        if not is_prose:
             entries.append(candidate)
+        # An aside between two commas does not end the list.
+        follows_prose = is_prose and (candidate.starts_sentence or follows_prose)
     return entries
 
 
@@ -74,7 +76,8 @@ def _is_footnote(candidate: Candidate, words: list[str]) -> bool:
 
 
 def _is_prose(candidate: Candidate, words: list[str], follows_prose: bool) -> bool:
-    if lexicon.QUALIFIERS.issuperset(words) or (follows_prose and not _has_name_ending(words)):
+    looks_like_name = _has_name_ending(words) or not lexicon.FORM_WORDS.isdisjoint(words)
+    if lexicon.QUALIFIERS.issuperset(words) or (follows_prose and not looks_like_name):
         return True
     # Between two entries, one everyday word is not enough to discard the text.
     is_outside_list = candidate.starts_sentence or follows_prose

@@ -6,6 +6,7 @@ from tresswise.labels import lexicon
 from tresswise.labels.pieces import Piece
 
 MIN_SLASHED_LIST_NAME_COUNT = 3
+MAX_TRANSLATION_WORD_COUNT = 8
 
 # Labels print these in many languages, and no longer name ends with them after a slash.
 _TRANSLATED_NAMES = ("AQUA", "PARFUM", "CI ")
@@ -91,4 +92,9 @@ def _is_synonym(left: Piece, right: Piece, is_list: bool) -> bool:
         return names[0] == names[1] or (is_color_with_name and not is_list)
     if is_list:
         return False
-    return not any(len(piece.words) > 1 and _is_chemical_name(piece) for piece in (left, right))
+    if not (left.match or right.match):
+        return True
+    unknown = right if left.match else left
+    if len(unknown.words) > MAX_TRANSLATION_WORD_COUNT:
+        return False
+    return len(unknown.words) == 1 or not _is_chemical_name(unknown)

@@ -12,6 +12,7 @@ from tresswise.labels.lexicon import (
     PLANT_PARTS,
     PROSE_WORDS,
     QUALIFIERS,
+    is_common_name,
 )
 from tresswise.labels.normalization import join_words, split_words
 from tresswise.labels.spelling import SpellingCorrector
@@ -37,7 +38,10 @@ REMARK = re.compile(
 # What optical character recognition makes of a letter inside a word.
 _LETTERS = {"0": "o", "1": "l", "rn": "m"}
 _MISREAD_LETTER = re.compile(r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[uo])rn\b", re.IGNORECASE)
-_ORIGIN = re.compile(r"^.*\b(?:derived|based) (?!from)| (?:derived |sourced |made )?from .*$")
+_ORIGIN = re.compile(
+    r"^(?:\w+ ){1,2}(?:derived|based|free) (?!from|of )|^\w+ (?=fragrance oil$)"
+    r"| (?:derived |sourced |made )?from .*$"
+)
 
 
 class NameMatch(NamedTuple):
@@ -63,9 +67,9 @@ class Vocabulary:
                 self.inci_names_by_key[join_words(name.split())] = DENATURED_ALCOHOL
         # Most entries are spelled exactly like a name, and need no normalization.
         self._matches_by_text = {
-            name.lower(): NameMatch(inci_name)
+            name.lower(): NameMatch(found_name)
             for name in (*names, *self._words_by_inci_name)
-            if (inci_name := self._get_inci_name(split_words(name)))
+            if (found_name := self._get_inci_name(split_words(name)))
         }
         self.corrector = SpellingCorrector(
             [*self._word_counts, *QUALIFIERS, *PLANT_PARTS, *LOOKALIKE_WORDS, *PROSE_WORDS]
@@ -181,13 +185,15 @@ def _generate_readings(text: str) -> Iterator[str]:
     before, after = text[: remark.start()], REMARK.sub(" ", text[remark.end() :])
     yield f"{before} {after}"  # Cocos Nucifera (Coconut) Oil
     yield text  # Cetyl (Alcohol)
-    remark_words = split_words(remark[1])
+    before_words, remark_words = split_words(before), split_words(remark[1])
+    if len(remark_words) < 2 or not is_common_name(before_words):
+        return  # Hydrogenated Palm (Elaeis Guineensis) Oil is not Elaeis Guineensis Oil.
     if split_words(after):
-        if len(remark_words) > 1 or split_words(after)[0] in FORM_WORDS | PLANT_PARTS:
-            yield f"{remark[1]} {after}"  # Rosemary (Rosmarinus Officinalis) Leaf Oil
-    elif len(remark_words) > 1:
-        yield f"{before} {' '.join(remark_words[1:])}"  # Butyrospermum Parkii (Shea Butter)
-        yield f"{remark[1]} {before.split()[-1] if before.split() else ''}"  # Shea Butter (B. P.)
+        yield f"{remark[1]} {after}"  # Rosemary (Rosmarinus Officinalis) Leaf Oil
+        return
+    yield f"{before} {' '.join(remark_words[1:])}"  # Butyrospermum Parkii (Shea Butter)
+    if before_words and before_words[-1] in FORM_WORDS:
+        yield f"{remark[1]} {before_words[-1]}"  # Argan Oil (Argania Spinosa Kernel)
 
 
 def _generate_unqualified(words: list[str]) -> Iterator[list[str]]:
