@@ -20,9 +20,16 @@ const ORDERS_QUERY_KEY = ['orders'];
 const ORDER_LIST_QUERY_KEY = [...ORDERS_QUERY_KEY, 'list'];
 const PAYMENT_MUTATION_KEY = ['orderPayment'];
 const UNPAID_REFETCH_INTERVAL_MS = 10_000;
+const CANCELLABLE_REFETCH_INTERVAL_MS = 60_000;
 
 const createOrderQueryKey = orderId => [...ORDERS_QUERY_KEY, orderId];
 const isUnpaid = order => order?.status === 'pending_payment';
+
+/** No event announces a lost webhook, or the end of the cancellation period. */
+function getRefetchInterval(order) {
+  if (isUnpaid(order)) return UNPAID_REFETCH_INTERVAL_MS;
+  return order?.canCancel ? CANCELLABLE_REFETCH_INTERVAL_MS : false;
+}
 
 export function getPaymentPath(orderId) {
   return `/orders/${orderId}/payment`;
@@ -71,8 +78,7 @@ export function useOrder(orderId) {
       isUnpaid(client.getQueryData(queryKey))
         ? api.post(`/orders/${orderId}/refresh`, undefined, { signal })
         : api.get(`/orders/${orderId}`, { signal }),
-    refetchInterval: ({ state }) =>
-      isUnpaid(state.data) && UNPAID_REFETCH_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRefetchInterval(state.data),
     enabled: isSignedIn,
     staleTime: 0,
   });

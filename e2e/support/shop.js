@@ -29,11 +29,11 @@ async function addProductToCart(
 ) {
   const filters = `pageSize=50&minPriceMinor=1${category ? `&category=${category}` : ''}`;
   for (let page = 1; ; page += 1) {
-    const { items } = await api.get(`/products?${filters}&page=${page}`);
-    if (items.length === 0) {
+    const { products } = await api.get(`/products?${filters}&page=${page}`);
+    if (products.length === 0) {
       throw new Error(`No product has availableQuantity ${availableQuantity}`);
     }
-    for (const product of items) {
+    for (const product of products) {
       const { lines } = await api.put(`/cart/items/${product.id}`, {
         quantity,
       });

@@ -11,7 +11,7 @@ SEPARATORS = " -"
 def compact_postal_code(text: str) -> str:
     """Keep ASCII letters and digits. Other scripts' digits become ASCII; their letters stay."""
     return "".join(
-        str(unicodedata.digit(character, character))  # type: ignore[arg-type]
+        str(unicodedata.digit(character, character))
         for character in unicodedata.normalize("NFKC", text).upper()
         # Japanese keyboards type U+30FC, a letter, in place of a hyphen.
         if character.isalnum() and character != "\u30fc"
