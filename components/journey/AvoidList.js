@@ -3,8 +3,6 @@ import { useState } from 'react';
 
 import { useAvoidList } from '../../hooks/useJourney';
 import {
-  Chip,
-  ChipRow,
   QueryView,
   Row,
   RowGroup,
@@ -60,15 +58,15 @@ function AvoidedGroupSheet({ group, onClose }) {
   return (
     <Sheet isVisible title={group.name} onClose={onClose}>
       <Text>{group.reason}</Text>
-      <ChipRow isWrapped>
+      <RowGroup title='Names to look for'>
         {group.ingredients.map(({ id, displayName }) => (
-          <Chip
+          <Row
             key={id}
-            label={displayName}
+            title={displayName}
             onPress={() => openIngredient(id)}
           />
         ))}
-      </ChipRow>
+      </RowGroup>
     </Sheet>
   );
 }

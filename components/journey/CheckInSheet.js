@@ -20,7 +20,7 @@ const NOTE_RULES = {
 
 function describeFailure(error) {
   const advice = isPhotoRejected(error)
-    ? 'Your note is still here.'
+    ? 'Remove it and try another photo. Your note is still here.'
     : 'Everything you entered is still here.';
   return { message: `${error.message} ${advice}` };
 }

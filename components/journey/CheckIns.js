@@ -12,7 +12,7 @@ function describeSchedule({ status, checkIns, daysUntilCheckIn }) {
   if (daysUntilCheckIn > 0) {
     return `Done for this week. The next is in ${formatCount(daysUntilCheckIn, 'day')}.`;
   }
-  if (checkIns.length > 0) return formatCount(checkIns.length, 'check-in');
+  if (checkIns.length > 0) return `${checkIns.length} so far`;
   return status === 'completed'
     ? 'Add one to remember how your hair ended up.'
     : 'None yet.';

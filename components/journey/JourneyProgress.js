@@ -12,13 +12,13 @@ function describeJourney({ status, dayCount, startedAt, completedAt }) {
   if (status === 'paused') {
     return {
       title: 'Journey paused',
-      message: 'Your day count is waiting, and matches are back to normal.',
+      message: 'Matches are back to normal until you resume.',
     };
   }
   if (status === 'completed') {
     return {
       title: 'Journey complete',
-      message: `${formatDate(startedAt)} to ${formatDate(completedAt)}. Keep whatever worked for your hair.`,
+      message: `${formatDate(startedAt)} to ${formatDate(completedAt)}`,
     };
   }
   return {

@@ -32,7 +32,7 @@ function RoutineSteps({ steps }) {
     <>
       <PageHeading
         title='Your wash day'
-        description='Built from your hair profile, using what you own first.'
+        description='Made for your hair, from your shelf first.'
       />
       <View>
         {steps.map((step, index) => (

@@ -32,10 +32,16 @@ export function RoutineStep({ step, number, isLast }) {
           {step.frequency}
         </Text>
       </View>
+      {step.category && <StepProduct step={step} />}
       <Text variant='detail' color='contentPrimary'>
         {step.technique}
       </Text>
-      <Text variant='caption'>{`Why: ${step.reason}`}</Text>
+      <Text variant='caption'>
+        <Text variant='caption' color='contentSecondary' style={styles.lead}>
+          {'Why: '}
+        </Text>
+        {step.reason}
+      </Text>
       {step.tips.map(tip => (
         <View key={tip} style={styles.tip}>
           <Icon name='sparkles-outline' size={16} color='contentAccent' />
@@ -47,12 +53,12 @@ export function RoutineStep({ step, number, isLast }) {
       {step.reviews.map(review => (
         <ReviewNote key={review.reviewerName} review={review} />
       ))}
-      {step.category && <StepProduct step={step} />}
     </TimelineEntry>
   );
 }
 
 const styles = StyleSheet.create({
+  lead: { fontWeight: '600' },
   tip: { flexDirection: 'row', gap: spacing.sm },
   tipText: { flex: 1 },
 });

@@ -56,5 +56,9 @@ function FinishFirstProduct({ item }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.compact, marginTop: spacing.xs, padding: spacing.md },
+  card: {
+    gap: spacing.compact,
+    marginVertical: spacing.xxs,
+    padding: spacing.md,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { CONFIDENCE_LABELS, describeItemStatus } from '../../utils/shelfText';
 import { ProductRow } from '../products/ProductRow';
-import { Button, Card, Divider, Text } from '../ui';
+import { Button, Card, Divider, Icon, Text, Touchable } from '../ui';
 import { ProductWarnings } from './ProductWarnings';
 import { PERCENT_STEP } from './RemainingAmountField';
 import { ShelfGauge } from './ShelfGauge';
@@ -15,25 +15,36 @@ export function ShelfItemCard({ item, onEdit }) {
 
   return (
     <Card style={styles.card}>
-      <ProductRow
-        product={product}
-        trailing={isInUse && <ShelfGauge item={item} />}
+      <Touchable
+        accessibilityHint='Edits this item'
         onPress={() => onEdit()}
+        style={styles.summary}
       >
-        <Text variant='caption'>
-          <Text variant='caption' color={getStatusColor(forecast)}>
-            {describeItemStatus(item)}
-          </Text>
-          {forecast && !forecast.isOverdue
-            ? ` · ${CONFIDENCE_LABELS[forecast.confidence]}`
-            : null}
-        </Text>
-        {isInUse && (
-          <View style={styles.warnings}>
-            <ProductWarnings product={product} />
+        <ProductRow
+          product={product}
+          imageSize={56}
+          trailing={
+            isInUse ? (
+              <ShelfGauge item={item} />
+            ) : (
+              <Icon name='chevron-forward' size={17} color='contentTertiary' />
+            )
+          }
+          onPress={null}
+        >
+          <View style={styles.status}>
+            <Text variant='caption' color={getStatusColor(forecast)}>
+              {describeItemStatus(item)}
+            </Text>
+            {forecast && !forecast.isOverdue && (
+              <Text variant='caption'>
+                {CONFIDENCE_LABELS[forecast.confidence]}
+              </Text>
+            )}
           </View>
-        )}
-      </ProductRow>
+        </ProductRow>
+        {isInUse && <ProductWarnings product={product} />}
+      </Touchable>
       {forecast?.isOverdue && <OverduePrompt onEdit={onEdit} />}
     </Card>
   );
@@ -73,7 +84,8 @@ function OverduePrompt({ onEdit }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingRight: spacing.lg },
-  warnings: { gap: spacing.xs, marginTop: spacing.xxs },
+  summary: { gap: spacing.inline },
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   prompt: {
     flexDirection: 'row',
     flexWrap: 'wrap',

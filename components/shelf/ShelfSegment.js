@@ -73,7 +73,7 @@ function ShelfContent({ shelf }) {
           tone='positive'
           icon='leaf'
           title={describeFinishFirst(finishFirstItems)}
-          message='We hold back recommendations until about two weeks are left.'
+          message='Recommendations return when two weeks are left.'
         />
       )}
       <ShelfItems

@@ -102,7 +102,9 @@ def list_avoided_groups() -> list[dict[str, Any]]:
     )
     class_names = dict(rows.tuples().all())
     groups: dict[str, list[IngredientFacts]] = defaultdict(list)
-    for facts in sorted(avoided, key=lambda facts: facts.display_name):
+    # Rated ingredients go first, because they are the ones common on labels.
+    avoided.sort(key=lambda facts: (facts.safety_score is None, facts.display_name))
+    for facts in avoided:
         groups[class_names.get(facts.id, facts.display_name)].append(facts)
     return [
         {
