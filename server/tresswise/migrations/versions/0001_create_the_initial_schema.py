@@ -591,6 +591,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("address_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("shipping_minor", sa.BigInteger(), nullable=False),
         sa.Column("total_minor", sa.BigInteger(), nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
@@ -606,6 +607,9 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_orders_user_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_orders_address_expires_at"), "orders", ["address_expires_at"], unique=False
     )
     op.create_index(
         op.f("ix_orders_status_created_at"), "orders", ["status", "created_at"], unique=False
@@ -1319,6 +1323,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_user_id_serial_number"), table_name="orders")
     op.drop_index(op.f("ix_orders_status_created_at"), table_name="orders")
+    op.drop_index(op.f("ix_orders_address_expires_at"), table_name="orders")
     op.drop_table("orders")
     op.drop_index(op.f("ix_media_files_owner_id"), table_name="media_files")
     op.drop_table("media_files")
