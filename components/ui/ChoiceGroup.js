@@ -66,6 +66,7 @@ function ChoiceTile({ option, isSelected, isStacked, disabled, onPress }) {
       style={[
         styles.tile,
         isStacked ? styles.stackedTile : styles.rowTile,
+        !isStacked && option.illustration && styles.picturedTile,
         isSelected && styles.selected,
       ]}
     >
@@ -115,6 +116,7 @@ const createStyles = ({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  picturedTile: { justifyContent: 'flex-start' },
   stackedTile: {
     flexDirection: 'row',
     gap: spacing.cardGap,
