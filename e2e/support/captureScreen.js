@@ -126,6 +126,8 @@ async function captureState({ page, request }, directory, stateName, state) {
       await scrollToEnd(page);
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     }
+    // Scrolling an element into view can shift the document; a phone has none.
+    await page.evaluate(() => window.scrollTo(0, 0));
     await page.screenshot({
       path: path.join(directory, `${stateName}.${variant.name}.png`),
     });
