@@ -46,6 +46,7 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         "STORE_CURRENCY": currency,
         # The payment page may only return to these. The scheme is set in app.json.
         "APP_URL_SCHEMES": environ.get("APP_URL_SCHEMES", "tresswise").split(","),
+        "ORDER_RETENTION_DAYS": int(environ.get("ORDER_RETENTION_DAYS", "3650")),
         "TRUSTED_PROXY_COUNT": int(environ.get("TRUSTED_PROXY_COUNT", "0")),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         # The cookie is the admin's; the API sets none.

@@ -48,6 +48,7 @@ def create_celery(app: Flask) -> Celery:
         },
         beat_schedule=BEAT_SCHEDULE,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
     celery.set_default()

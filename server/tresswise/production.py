@@ -9,6 +9,7 @@ from flask import Flask
 
 from tresswise import app as app_factory
 from tresswise.config import ConfigurationError, load_config, require_variable
+from tresswise.logs import configure_logging
 from tresswise.mail.mailer import SmtpMailer
 from tresswise.media.stores import DiskMediaStore, MediaStore, S3MediaStore
 from tresswise.payments import hyperswitch
@@ -48,14 +49,17 @@ def create_payment_gateway(environ: Mapping[str, str], currency: str) -> Payment
             f"STORE_CURRENCY={currency!r} is not supported: Hyperswitch gives it a different "
             "number of decimals than the prices in the app, so every charge would be wrong"
         )
+    webhook_secret = require_variable(environ, "HYPERSWITCH_WEBHOOK_SECRET")
+    validate_secret("HYPERSWITCH_WEBHOOK_SECRET", webhook_secret)
     return hyperswitch.HyperswitchGateway(
         hyperswitch.create_http_client(url, require_variable(environ, "HYPERSWITCH_API_KEY")),
-        webhook_secret=require_variable(environ, "HYPERSWITCH_WEBHOOK_SECRET"),
+        webhook_secret=webhook_secret,
         profile_id=environ.get("HYPERSWITCH_PROFILE_ID") or None,
     )
 
 
 def create_app(environ: Mapping[str, str] = os.environ) -> Flask:
+    configure_logging(environ.get("LOG_LEVEL", "INFO"))
     config = load_config(environ)
     validate_secret("SECRET_KEY", config["SECRET_KEY"])
     services = Services(

@@ -3,9 +3,10 @@ import uuid
 import sqlalchemy as sa
 
 from tresswise.accounts.models import User
+from tresswise.accounts.operations import lock_user
 from tresswise.database import db
 from tresswise.errors import ApiError, NotFoundError
-from tresswise.media.images import clean_image
+from tresswise.media.images import CleanImage, clean_image
 from tresswise.media.models import MediaFile, MediaPurpose
 from tresswise.media.signatures import is_valid_signature
 from tresswise.services import get_services
@@ -13,12 +14,7 @@ from tresswise.services import get_services
 MAX_STORED_BYTES_PER_USER = 500 * 1024 * 1024
 
 
-def store_image(content: bytes, purpose: MediaPurpose, owner: User | None) -> MediaFile:
-    image = clean_image(content)
-    if owner and count_stored_bytes(owner) + len(image.content) > MAX_STORED_BYTES_PER_USER:
-        raise ApiError(
-            409, "media_quota_exceeded", "Your account has reached its 500 MB limit for photos."
-        )
+def add_media_row(image: CleanImage, purpose: MediaPurpose, owner: User | None) -> MediaFile:
     media_file = MediaFile(
         owner_id=owner.id if owner else None,
         purpose=purpose,
@@ -28,6 +24,30 @@ def store_image(content: bytes, purpose: MediaPurpose, owner: User | None) -> Me
     )
     db.session.add(media_file)
     db.session.flush()
+    return media_file
+
+
+def store_image(content: bytes, purpose: MediaPurpose, owner: User | None) -> MediaFile:
+    """Store an image within the caller's transaction. A rollback leaves its file behind."""
+    image = clean_image(content)
+    media_file = add_media_row(image, purpose, owner)
+    get_services().media_store.write_file(media_file.storage_key, image.content)
+    return media_file
+
+
+def store_user_upload(content: bytes, purpose: MediaPurpose, owner: User) -> MediaFile:
+    """Commits the row before it writes the file, so no crash leaves a photo that no purge finds."""
+    image = clean_image(content)
+    lock_user(owner)
+    if count_stored_bytes(owner) + len(image.content) > MAX_STORED_BYTES_PER_USER:
+        raise ApiError(
+            409, "media_quota_exceeded", "Your account has reached its 500 MB limit for photos."
+        )
+    media_file = add_media_row(image, purpose, owner)
+    db.session.commit()
+
+    # Holds off a purge until the file exists.
+    lock_user(owner)
     get_services().media_store.write_file(media_file.storage_key, image.content)
     return media_file
 

@@ -31,7 +31,7 @@ def upload_image(file: FileStorage, purpose: str) -> MediaFile:
     """Store a JPEG, PNG or WebP image of at most 3 MB and 50 megapixels."""
     user = get_current_user()
     consume_rate_limit(UPLOAD_LIMIT_PER_USER, "uploads_per_user", str(user.id))
-    media_file = operations.store_image(file.read(), MediaPurpose(purpose), user)
+    media_file = operations.store_user_upload(file.read(), MediaPurpose(purpose), user)
     db.session.commit()
     return media_file
 

@@ -68,6 +68,8 @@ class Order(IdMixin, CreatedAtMixin, Model):
     # The fields of a PostalAddress. `country` outlives them, for tax records.
     address_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     country: Mapped[str]
+    # Set while the order of a deleted account is in transit: when its address must be erased.
+    address_expires_at: Mapped[datetime | None] = mapped_column(index=True)
     shipping_minor: Mapped[int] = mapped_column(sa.BigInteger)
     total_minor: Mapped[int] = mapped_column(sa.BigInteger)
     currency: Mapped[str]
