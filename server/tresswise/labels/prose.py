@@ -31,7 +31,7 @@ def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
     entries: list[Candidate] = []
     follows_prose = is_negated = False
     has_starred_entries = any(each.match and each.text.startswith("*") for each in candidates)
-    for candidate in candidates:
+    for index, candidate in enumerate(candidates):
         if candidate.starts_sentence or (candidate.match and candidate.match.inci_name == "AQUA"):
             is_negated = False
         if candidate.match:
@@ -43,6 +43,8 @@ def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
         if _NEGATION.search(" ".join(words)) and (candidate.starts_sentence or follows_prose):
             is_negated = True  # "Free from parabens, mineral oil and dimethicone."
         if _is_code(words) or _is_heading(candidate, words):
+            if candidate.starts_sentence and index + 1 < len(candidates):
+                candidates[index + 1].starts_sentence = True  # "Directions: wet hair, lather."
             continue
         is_footnote = not has_starred_entries and _is_footnote(candidate, words)
         is_prose = is_negated or is_footnote or _is_prose(candidate, words, follows_prose)
