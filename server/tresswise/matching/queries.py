@@ -1,5 +1,6 @@
 """SQL over `product_contributions` that ranks products for one user."""
 
+import functools
 import uuid
 from collections.abc import Collection, Sequence
 
@@ -18,6 +19,7 @@ columns = product_contributions.c
 IS_JOURNEY_APPROVED = (columns.journey_avoid_count == 0) & columns.is_fully_recognized
 
 
+@functools.lru_cache(maxsize=256)
 def build_product_score(context: MatchContext) -> sa.ColumnElement[int]:
     return build_score_expression(
         [columns[value] for value in context.feature_values],

@@ -105,4 +105,4 @@ def is_omitted(entry: ShelfEntry) -> bool:
 
 def load_recommender(user: User) -> Recommender:
     context = load_match_context(user)
-    return Recommender(context, load_shelf(user, context))
+    return Recommender(context, load_shelf(user, context, include_used_up=False))

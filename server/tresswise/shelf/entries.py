@@ -1,7 +1,6 @@
 """A user's shelf, with each item's product summary and forecast."""
 
 import uuid
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 
@@ -10,7 +9,7 @@ import sqlalchemy as sa
 from tresswise.accounts.models import User
 from tresswise.database import db
 from tresswise.matching.context import MatchContext
-from tresswise.products.models import ProductCategory
+from tresswise.products.models import Product, ProductCategory
 from tresswise.products.summaries import ProductSummary, summarize_products
 from tresswise.shelf.forecast import Forecast, Pack, calculate_forecast, select_history
 from tresswise.shelf.models import ShelfItem, ShelfStatus
@@ -32,55 +31,60 @@ class ShelfEntry:
         return self.forecast.expected_empty_at if self.forecast else None
 
 
-def build_pack(item: ShelfItem, product: ProductSummary) -> Pack | None:
-    """Return None for an unopened or disliked item."""
+def build_pack(item: ShelfItem, category: ProductCategory, pack_size_ml: int | None) -> Pack | None:
+    """Return None for an unopened or disliked item. `pack_size_ml` is the product's."""
     if item.opened_at is None or item.status == ShelfStatus.DISLIKED:
         return None
     return Pack(
-        category=product.category,
-        pack_size_ml=item.pack_size_ml or product.pack_size_ml,
+        category=category,
+        pack_size_ml=item.pack_size_ml or pack_size_ml,
         opened_at=item.opened_at,
         measured_at=item.used_up_at or item.measured_at or item.opened_at,
         measured_percent=0 if item.used_up_at else item.measured_percent or 100,
     )
 
 
-def load_shelf(user: User, context: MatchContext) -> list[ShelfEntry]:
-    """Return every item, newest first, from at most two queries."""
-    items = db.session.scalars(
-        sa.select(ShelfItem)
+def calculate_forecasts(packs: dict[uuid.UUID, Pack], today: date) -> dict[uuid.UUID, Forecast]:
+    """Forecast each pack that is not used up, by item ID."""
+    used_up_packs = [pack for pack in packs.values() if pack.measured_percent == 0]
+    histories = {category: select_history(category, used_up_packs) for category in ProductCategory}
+    return {
+        item_id: calculate_forecast(pack, histories[pack.category], today)
+        for item_id, pack in packs.items()
+        if pack.measured_percent > 0
+    }
+
+
+def load_shelf(
+    user: User, context: MatchContext, *, include_used_up: bool = True
+) -> list[ShelfEntry]:
+    """Return the items, newest first, from at most two queries."""
+    rows = db.session.execute(
+        sa.select(ShelfItem, Product.category, Product.pack_size_ml)
+        .join(Product)
         .where(ShelfItem.user_id == user.id)
         .order_by(ShelfItem.created_at.desc(), ShelfItem.id)
     ).all()
+    items = [item for item, *_ in rows if include_used_up or item.status != ShelfStatus.USED_UP]
     if not items:
         return []
+
+    packs = {row.ShelfItem.id: pack for row in rows if (pack := build_pack(*row))}
+    forecasts = calculate_forecasts(packs, user.get_local_date())
     summaries = summarize_products(list({item.product_id for item in items}), context)
     products = {product.id: product for product in summaries}
-    packs = {item.id: build_pack(item, products[item.product_id]) for item in items}
-
-    used_up_packs: dict[ProductCategory, list[Pack]] = defaultdict(list)
-    for pack in packs.values():
-        if pack and pack.measured_percent == 0:
-            used_up_packs[pack.category].append(pack)
-    histories = {key: select_history(key, used_up_packs[key]) for key in ProductCategory}
-
-    today = user.get_local_date()
-    entries = []
-    for item in items:
-        product = products[item.product_id]
-        forecast = None
-        if item.status == ShelfStatus.IN_USE and (pack := packs[item.id]):
-            forecast = calculate_forecast(pack, histories[pack.category], today)
-        entries.append(
-            ShelfEntry(
-                id=item.id,
-                status=item.status,
-                opened_at=item.opened_at,
-                used_up_at=item.used_up_at,
-                pack_size_ml=item.pack_size_ml or product.pack_size_ml,
-                order_id=item.order_id,
-                product=product,
-                forecast=forecast,
-            )
+    return [
+        ShelfEntry(
+            id=item.id,
+            status=item.status,
+            opened_at=item.opened_at,
+            used_up_at=item.used_up_at,
+            pack_size_ml=item.pack_size_ml or product.pack_size_ml,
+            order_id=item.order_id,
+            product=product,
+            forecast=forecasts.get(item.id),
         )
-    return entries
+        for item in items
+        # Another request can delete a private product between the two queries.
+        if (product := products.get(item.product_id))
+    ]

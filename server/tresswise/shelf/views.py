@@ -7,14 +7,18 @@ from typing import Any
 from tresswise.api import Blueprint
 from tresswise.auth.decorators import get_current_user, require_user
 from tresswise.database import db
-from tresswise.recommendations.recommender import load_recommender
+from tresswise.matching.context import load_match_context
+from tresswise.recommendations.recommender import Recommender
 from tresswise.shelf import operations, schemas
+from tresswise.shelf.entries import load_shelf
 
 blueprint = Blueprint("shelf", __name__, url_prefix="/shelf")
 
 
 def describe_shelf() -> dict[str, Any]:
-    recommender = load_recommender(get_current_user())
+    user = get_current_user()
+    context = load_match_context(user)
+    recommender = Recommender(context, load_shelf(user, context))
     return {
         "items": recommender.shelf,
         "finish_first_item_ids": [entry.id for entry in recommender.finish_first_entries.values()],
