@@ -11,6 +11,7 @@ from flask import Flask
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from tresswise.admin.setup import init_admin
 from tresswise.api import create_api
 from tresswise.auth.tokens import jwt
 from tresswise.database import db
@@ -91,6 +92,7 @@ def create_app(config: Mapping[str, Any], services: Services) -> Flask:
     init_realtime(app)
 
     register_features(app)
+    init_admin(app)
     register_error_handlers(app)
     app.after_request(add_security_headers)
     return app

@@ -33,10 +33,16 @@ class RowIssue(NamedTuple):
     is_warning: bool
 
 
+class PriceChange(NamedTuple):
+    product: Product
+    previous_price_minor: int | None
+
+
 @dataclass
 class BatchReport:
     counts: Counter[Outcome] = field(default_factory=Counter)
     issues: list[RowIssue] = field(default_factory=list)
+    price_changes: list[PriceChange] = field(default_factory=list)
 
 
 def split_batches(rows: list[ProductRow]) -> Iterator[list[ProductRow]]:
@@ -66,6 +72,8 @@ def import_batch(rows: Sequence[ProductRow], *, is_dry_run: bool) -> BatchReport
             continue
         report.counts[Outcome.UPDATED if product else Outcome.CREATED] += 1
         if not is_dry_run:
+            if product and "price_minor" in changes:
+                report.price_changes.append(PriceChange(product, product.price_minor))
             product = product or Product(id=uuid.UUID(row.product_id or uuid.uuid4().hex))
             for name, value in changes.items():
                 setattr(product, name, ProductCategory(value) if name == "category" else value)

@@ -7,6 +7,7 @@ import sqlalchemy as sa
 from flask import current_app
 
 from tresswise.database import db
+from tresswise.imports.auditing import audit_price_changes
 from tresswise.imports.models import ImportBatch, ImportIssue, ImportJob, ImportStatus
 from tresswise.imports.product_files import ProductRow, read_product_file
 from tresswise.imports.products import BatchReport, Outcome, import_batch, split_batches
@@ -48,7 +49,9 @@ def import_next_batch(job: ImportJob) -> None:
     )
     if batch:
         rows = [ProductRow(**row) for row in batch.rows]
-        _record_report(job, import_batch(rows, is_dry_run=False))
+        report = import_batch(rows, is_dry_run=False)
+        _record_report(job, report)
+        audit_price_changes(job, report.price_changes)
         db.session.delete(batch)
     if job.processed_count == job.row_count:
         job.status = ImportStatus.COMPLETED
