@@ -21,7 +21,7 @@ export const EXCLUSION_GROUPS = [
     key: 'coconut',
     icon: 'ellipse-outline',
     title: 'Coconut',
-    description: 'The oil and ingredients made from it',
+    description: 'The oil and ingredients named after it',
   },
   {
     key: 'wheat',

@@ -1,7 +1,8 @@
+import { LOCALE } from '../config/locale';
 import { formatMoney } from './formatMoney';
 
 export function formatCount(count, noun, pluralNoun = `${noun}s`) {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? noun : pluralNoun}`;
+  return `${count.toLocaleString(LOCALE)} ${count === 1 ? noun : pluralNoun}`;
 }
 
 /** Joins words as in "a, b and c". */

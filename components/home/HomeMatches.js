@@ -16,8 +16,8 @@ export function HomeMatches({ home: { hasProfile, journey, rows } }) {
 
   return (
     <>
-      <JourneyChip journey={journey} />
       {!hasProfile && <ScanInvitation />}
+      <JourneyChip journey={journey} />
       {isLowerConfidence && (
         <Notice
           message='These matches have lower confidence until your hair profile is complete.'

@@ -1,3 +1,6 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+
 import { useAuth } from '../../contexts/AuthContext';
 import { useHome } from '../../hooks/useHome';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -28,12 +31,15 @@ export function HomeScreen() {
 function ShopperHome() {
   const query = useHome();
   useRefetchOnFocus(query);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen
       title='Home'
       headerActions={<TabHeaderActions />}
       onRefresh={query.refetch}
+      scrollRef={scrollRef}
     >
       <Greeting />
       <QueryView query={query} skeleton={<MatchRowsSkeleton />}>

@@ -18,5 +18,5 @@ export function ScanInvitation() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingTop: 0 },
+  card: { paddingHorizontal: 0 },
 });

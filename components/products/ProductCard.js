@@ -44,7 +44,7 @@ export const ProductCard = memo(function ProductCard({ product, style }) {
             <Text
               key={warning}
               variant='micro'
-              color='statusCritical'
+              color='contentOnFill'
               align='center'
               style={styles.warning}
             >
@@ -98,7 +98,7 @@ const createStyles = ({ colors }) => ({
     bottom: 0,
     left: 0,
     right: 0,
-    backgroundColor: colors.tintCritical,
+    backgroundColor: colors.statusCritical,
   },
   warning: { padding: spacing.xs },
 });

@@ -87,7 +87,9 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
+          aria-checked={value}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}

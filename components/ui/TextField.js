@@ -2,11 +2,18 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
+import { LOCALE } from '../../config/locale';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, sizes, spacing, typography } from '../../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
+
+function formatCounter({ value = '', maxLength }) {
+  return [value.length, maxLength]
+    .map(count => count.toLocaleString(LOCALE))
+    .join(' / ');
+}
 
 export function TextField({
   label,
@@ -63,7 +70,7 @@ export function TextField({
       {hint && !error ? <Text variant='caption'>{hint}</Text> : null}
       {showsCounter && (
         <Text variant='caption' align='right'>
-          {`${(inputProps.value ?? '').length.toLocaleString('en-GB')} / ${inputProps.maxLength.toLocaleString('en-GB')}`}
+          {formatCounter(inputProps)}
         </Text>
       )}
     </View>
