@@ -1,7 +1,8 @@
 /** The thresholds hold for a copy whose longest side is this many pixels. */
 export const CHECK_SIDE_PIXELS = 256;
 
-const MIN_HIGHLIGHT_LUMA = 60;
+// White is 53 when five stops underexposed. At 60, black hair is rejected.
+const MIN_HIGHLIGHT_LUMA = 55;
 const MIN_LAPLACIAN_VARIANCE = 40;
 const MIN_DETAIL_RATIO = 0.22;
 

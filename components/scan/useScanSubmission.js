@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useCreateScan } from '../../hooks/useScans';
 import { isPhotoRejected, useUploadPhoto } from '../../hooks/useUploadPhoto';
@@ -16,12 +16,24 @@ export function useScanSubmission(uris, { onScanCreated, onPhotosRejected }) {
   const [keysByPhotoUrls] = useState(() => new Map());
   // Equals `uris.length` once every photo is uploaded.
   const [uploadIndex, setUploadIndex] = useState(0);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function submitPhotos() {
     for (const [index, uri] of uris.entries()) {
       if (!urlsByUri.has(uri)) {
         setUploadIndex(index);
         urlsByUri.set(uri, (await upload.mutateAsync(uri)).url);
+      }
+      // A scan that the user has left must not replace the profile.
+      if (!isMounted.current) {
+        return null;
       }
     }
     setUploadIndex(uris.length);

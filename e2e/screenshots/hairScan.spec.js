@@ -5,6 +5,7 @@ const {
   denyCamera,
   pickGalleryPhoto,
   takePhoto,
+  waitForCameraFrame,
 } = require('../support/scanActions');
 
 async function submitPhoto(page, handleScanRequest) {
@@ -22,6 +23,7 @@ captureScreen('hair-scan', {
   path: '/scan',
   readyText: 'The top of your head',
   states: {
+    default: { act: ({ page }) => waitForCameraFrame(page) },
     'one-photo': { act: ({ page }) => takePhoto(page) },
     'three-photos': {
       act: async ({ page }) => {

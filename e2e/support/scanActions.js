@@ -6,11 +6,15 @@ async function denyCamera(page) {
   await page.context().grantPermissions([]);
 }
 
-async function pressShutter(page) {
+async function waitForCameraFrame(page) {
   // A browser's camera reports that it is ready before its first frame.
   await page.waitForFunction(
     () => document.querySelector('video')?.readyState === 4
   );
+}
+
+async function pressShutter(page) {
+  await waitForCameraFrame(page);
   await page.getByRole('button', { name: 'Take photo' }).click();
 }
 
@@ -45,4 +49,5 @@ module.exports = {
   pressShutter,
   recordUploads,
   takePhoto,
+  waitForCameraFrame,
 };

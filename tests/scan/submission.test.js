@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildScan } from '../support/hairBuilders';
 import { replyNever, replyTimeout, replyWithError } from '../support/mockApi';
+import { advanceTime } from '../support/renderApp';
 import { renderScan } from './renderScan';
 
 jest.mock('expo-camera', () => require('./mockCamera'));
@@ -105,4 +106,18 @@ test('removes only the photo whose upload was refused', async () => {
   expect(
     screen.getByRole('tab', { name: 'Length photo, empty' })
   ).toBeSelected();
+});
+
+test('makes no scan when the user leaves during the upload', async () => {
+  let finishUpload;
+  const { api, pressButton } = await submitPhotos(1, {
+    'POST /media': () => new Promise(resolve => (finishUpload = resolve)),
+  });
+
+  await pressButton('Back');
+  await pressButton('Leave');
+  finishUpload({ url: '/media/a.jpg' });
+  await advanceTime(1000);
+
+  expect(api.getRequests('POST /scans')).toEqual([]);
 });
