@@ -23,6 +23,8 @@ export function useUpdateAccount() {
   const queryClient = useQueryClient();
 
   return useMutation({
+    // Saves of one scope run in order, so the last response is the newest.
+    scope: { id: 'account' },
     mutationFn: changes => api.patch('/me', changes),
     onSuccess: async (account, changes) => {
       await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });

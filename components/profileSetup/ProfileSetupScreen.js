@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { useAuth } from '../../contexts/AuthContext';
@@ -9,45 +9,21 @@ import { spacing } from '../../theme';
 import { applyFieldErrors } from '../../utils/formErrors';
 import { leaveSignInFlow } from '../../utils/navigation';
 import {
-  Button,
-  Card,
-  ChoiceGroup,
-  FormScreen,
-  FormTextField,
-  PageHeading,
-  showErrorToast,
-} from '../ui';
-
-const TREATMENT_OPTIONS = [
-  {
-    value: true,
-    label: 'Yes',
-    description: 'Dyed, bleached, relaxed or permed',
-  },
-  { value: false, label: 'No', description: 'Untreated, or fully grown out' },
-];
-
-// react-hook-form's `required` would refuse the answer `false`.
-const TREATMENT_RULES = {
-  validate: value => value !== null || 'Choose yes or no.',
-};
+  AccountFields,
+  toAccountChanges,
+  toAccountFormValues,
+} from '../account/AccountFields';
+import { Button, Card, FormScreen, PageHeading, showErrorToast } from '../ui';
 
 export function ProfileSetupScreen() {
   const { origin } = useLocalSearchParams();
   const { isSignedIn } = useAuth();
   const updateAccount = useUpdateAccount();
   const scrollRef = useRef(null);
-  const { control, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: { displayName: '', gender: '', chemicallyTreated: null },
-  });
+  const form = useForm({ defaultValues: toAccountFormValues() });
 
   function saveProfile(values, opensScan) {
-    const changes = {
-      displayName: values.displayName.trim() || null,
-      gender: values.gender.trim() || null,
-      chemicallyTreated: values.chemicallyTreated,
-    };
-    updateAccount.mutate(changes, {
+    updateAccount.mutate(toAccountChanges(values), {
       onSuccess: () => {
         leaveSignInFlow(origin);
         if (opensScan) {
@@ -55,7 +31,7 @@ export function ProfileSetupScreen() {
         }
       },
       onError: error => {
-        if (!applyFieldErrors(error, setError)) {
+        if (!applyFieldErrors(error, form.setError)) {
           showErrorToast(error);
         }
       },
@@ -63,7 +39,7 @@ export function ProfileSetupScreen() {
   }
 
   function submitForm({ opensScan }) {
-    return handleSubmit(
+    return form.handleSubmit(
       values => saveProfile(values, opensScan),
       () => scrollRef.current?.scrollToEnd()
     )();
@@ -91,42 +67,7 @@ export function ProfileSetupScreen() {
         description='One answer shapes your matches. The rest is up to you.'
       />
       <Card style={styles.card}>
-        <FormTextField
-          control={control}
-          name='displayName'
-          label='Name'
-          isOptional
-          placeholder='What should we call you?'
-          autoComplete='given-name'
-          autoCapitalize='words'
-          maxLength={60}
-          enterKeyHint='next'
-          onSubmitEditing={() => setFocus('gender')}
-        />
-        <FormTextField
-          control={control}
-          name='gender'
-          label='Gender'
-          isOptional
-          placeholder='In your own words'
-          maxLength={60}
-          enterKeyHint='done'
-        />
-        <Controller
-          control={control}
-          name='chemicallyTreated'
-          rules={TREATMENT_RULES}
-          render={({ field, fieldState }) => (
-            <ChoiceGroup
-              label='Is your hair coloured or chemically treated?'
-              layout='row'
-              options={TREATMENT_OPTIONS}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <AccountFields form={form} />
       </Card>
       <Button
         label='Save and scan later'

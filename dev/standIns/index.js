@@ -21,9 +21,15 @@ async function createUploadPart(uri) {
   };
 }
 
-async function shareFile({ fileName, mimeType, bytes }) {
+async function shareRemoteFile({ url, fileName, signal, onProgress }) {
+  const response = await fetch(url, { signal });
+  if (!response.ok) {
+    throw new Error(`The download failed with status ${response.status}.`);
+  }
+  const blob = await response.blob();
+  onProgress(blob.size);
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.href = URL.createObjectURL(blob);
   link.download = fileName;
   link.click();
 }
@@ -45,7 +51,7 @@ export function createBrowserServices(apiUrl) {
     createUploadPart,
     // A browser holds photos only in memory.
     clearLocalMedia: async () => {},
-    shareFile,
+    shareRemoteFile,
     openBrowserSheet,
     openSettings,
     DatePicker,

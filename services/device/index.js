@@ -4,7 +4,11 @@ import { Linking } from 'react-native';
 import { openBrowserSheet } from './browserSheet';
 import { DatePicker } from './DatePicker';
 import { fileStorage } from './fileStorage';
-import { clearLocalMedia, createUploadPart, shareFile } from './localMedia';
+import {
+  clearLocalMedia,
+  createUploadPart,
+  shareRemoteFile,
+} from './localMedia';
 import { tokenStore } from './tokenStore';
 
 /**
@@ -22,7 +26,7 @@ import { tokenStore } from './tokenStore';
  * @property {StringStorage} fileStorage For larger values.
  * @property {typeof createUploadPart} createUploadPart
  * @property {typeof clearLocalMedia} clearLocalMedia
- * @property {typeof shareFile} shareFile
+ * @property {typeof shareRemoteFile} shareRemoteFile
  * @property {typeof openBrowserSheet} openBrowserSheet
  * @property {() => Promise<void>} openSettings
  * @property {typeof DatePicker} DatePicker
@@ -37,7 +41,7 @@ export function createDeviceServices(apiUrl) {
     fileStorage,
     createUploadPart,
     clearLocalMedia,
-    shareFile,
+    shareRemoteFile,
     openBrowserSheet,
     openSettings: () => Linking.openSettings(),
     DatePicker,

@@ -4,7 +4,7 @@ import * as Sharing from 'expo-sharing';
 
 const SHARED_FILES_DIRECTORY = 'SharedFiles';
 
-/** Where the camera, gallery picker, manipulator and `shareFile` write. */
+/** Where the camera, gallery picker, manipulator and `shareRemoteFile` write. */
 const MEDIA_DIRECTORIES = [
   'Camera',
   'ImagePicker',
@@ -20,11 +20,41 @@ export async function createUploadPart(uri) {
   };
 }
 
-/** @param {{fileName: string, mimeType: string, bytes: Uint8Array}} content */
-export async function shareFile({ fileName, mimeType, bytes }) {
-  const file = new File(Paths.cache, SHARED_FILES_DIRECTORY, fileName);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+/**
+ * Downloads `url` to disk and opens the share sheet. On Android the receiving
+ * app may read the file after the sheet has closed, so the file stays until the
+ * next download of `fileName` or `clearLocalMedia`.
+ *
+ * @param {object} download
+ * @param {string} download.url
+ * @param {string} download.fileName
+ * @param {string} download.mimeType
+ * @param {AbortSignal} download.signal
+ * @param {(byteCount: number) => void} download.onProgress
+ */
+export async function shareRemoteFile({
+  url,
+  fileName,
+  mimeType,
+  signal,
+  onProgress,
+}) {
+  const directory = new Directory(Paths.cache, SHARED_FILES_DIRECTORY);
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  try {
+    await File.downloadFileAsync(url, file, {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+  } catch (error) {
+    // Android leaves a partial file.
+    if (file.exists) {
+      file.delete();
+    }
+    throw error;
+  }
   await Sharing.shareAsync(file.uri, { mimeType });
 }
 

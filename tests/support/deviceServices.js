@@ -47,7 +47,7 @@ export function createTestDeviceServices({
     fileStorage: createMemoryStorage(),
     createUploadPart: jest.fn(async uri => ({ part: uri, byteCount: 900_000 })),
     clearLocalMedia: jest.fn(async () => {}),
-    shareFile: jest.fn(async () => {}),
+    shareRemoteFile: jest.fn(async () => {}),
     openBrowserSheet: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     DatePicker,

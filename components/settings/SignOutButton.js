@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useAuth } from '../../contexts/AuthContext';
+import { Button, Dialog } from '../ui';
+
+export function SignOutButton() {
+  const { signOut } = useAuth();
+  const { isPending, mutate } = useMutation({ mutationFn: signOut });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant='secondary'
+        icon='log-out-outline'
+        label='Sign out'
+        onPress={() => setIsConfirming(true)}
+      />
+      <Dialog
+        isVisible={isConfirming}
+        title='Sign out?'
+        message='Your data leaves this phone and stays in your account, ready for when you sign in again.'
+        confirmLabel='Yes, sign out'
+        cancelLabel='Stay signed in'
+        isBusy={isPending}
+        onConfirm={() => mutate()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
