@@ -62,6 +62,7 @@ function AvoidedGroupSheet({ group, onClose }) {
         {group.ingredients.map(({ id, displayName }) => (
           <Row
             key={id}
+            icon='flask-outline'
             title={displayName}
             onPress={() => openIngredient(id)}
           />

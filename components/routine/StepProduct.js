@@ -41,9 +41,8 @@ function FinishFirstProduct({ item }) {
   return (
     <Card style={styles.card}>
       <Text variant='label'>{describeFinishFirst([item])}</Text>
-      <ProductMatchRow product={product} subtitle={describeItemStatus(item)}>
-        <ProductWarnings product={product} />
-      </ProductMatchRow>
+      <ProductMatchRow product={product} subtitle={describeItemStatus(item)} />
+      <ProductWarnings product={product} />
       {product.isJourneyActive && product.journeyAvoidCount > 0 && (
         <Notice
           message='Would you rather switch now?'

@@ -73,7 +73,7 @@ function ShelfContent({ shelf }) {
           tone='positive'
           icon='leaf'
           title={describeFinishFirst(finishFirstItems)}
-          message='Recommendations return when two weeks are left.'
+          message='Suggestions return at two weeks left.'
         />
       )}
       <ShelfItems
