@@ -77,6 +77,7 @@ def build_other_requests(victim):
         "GET /ingredients/{ingredient_id}": (f"/ingredients/{victim.ingredient_id}", None),
         "PATCH /journey": ("/journey", {"status": "paused"}),
         "PATCH /me": ("/me", {"displayName": "Someone else"}),
+        "POST /addresses": ("/addresses", OTHER_ADDRESS),
         "POST /auth/code": ("/auth/code", {"email": PERSONAL_TEXTS["email"]}),
         "POST /auth/verify": ("/auth/verify", {"email": "nobody@example.com", "code": "123456"}),
         "POST /hair-tests": ("/hair-tests", {"type": "porosity", "value": "low"}),

@@ -19,7 +19,7 @@ from tresswise.production import create_payment_gateway
 SETTINGS = {
     "HYPERSWITCH_URL": "https://processor.test",
     "HYPERSWITCH_API_KEY": "key",
-    "HYPERSWITCH_WEBHOOK_SECRET": "secret",
+    "HYPERSWITCH_WEBHOOK_SECRET": "0123456789abcdef" * 4,
 }
 
 

@@ -88,6 +88,6 @@ def create_full_account(processor):
         check_in_id=check_in_id,
         shelf_item_id=shelf_item["id"],
         private_product_id=shelf_item["product"]["id"],
-        address_id=send_request(client, "GET", "/addresses")["addresses"][0]["id"],
+        address_id=send_request(client, "GET", "/addresses")["items"][0]["id"],
         order_id=order["id"],
     )
