@@ -7,7 +7,10 @@
   border-radius: 1.25rem;
   background: var(--surface-raised);
 }
-.card.flush { display: block; padding: 0 0.5rem; }
+.card.flush {
+  display: block;
+  padding: 0 0.5rem;
+}
 
 .button {
   display: inline-flex;
@@ -19,67 +22,226 @@
   border-radius: 2rem;
   background: var(--surface-inset);
   color: var(--content-primary);
-  font: 600 0.875rem system-ui, sans-serif;
+  font:
+    600 0.875rem system-ui,
+    sans-serif;
   white-space: nowrap;
   cursor: pointer;
 }
-.button:hover { filter: brightness(0.96); text-decoration: none; }
-.button:disabled { opacity: 0.6; cursor: progress; }
-.button.primary { background: var(--action-primary); color: var(--content-on-fill); }
-.button.link { padding: 0 0.75rem; background: none; color: var(--content-accent); }
-.button.destructive { color: var(--status-critical); }
+.button:hover {
+  filter: brightness(0.96);
+  text-decoration: none;
+}
+.button:disabled {
+  opacity: 0.6;
+  cursor: progress;
+}
+.button.primary {
+  background: var(--action-primary);
+  color: var(--content-on-fill);
+}
+.button.link {
+  padding: 0 0.75rem;
+  background: none;
+  color: var(--content-accent);
+}
+.button.destructive {
+  color: var(--status-critical);
+}
 
-.badge, .notice { background: var(--surface-inset); color: var(--content-secondary); }
-.badge { padding: 0.1875rem 0.625rem; border-radius: 1rem; font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
-.notice { display: grid; gap: 0.5rem; padding: 0.875rem 1.125rem; border-radius: 0.875rem; }
-.badge.accent { background: var(--surface-selected); color: var(--content-accent); }
-.positive { background: var(--tint-positive); color: var(--status-positive); }
-.caution { background: var(--tint-caution); color: var(--status-caution); }
-.critical { background: var(--tint-critical); color: var(--status-critical); }
-.information { background: var(--tint-information); color: var(--status-information); }
+.badge,
+.notice {
+  background: var(--surface-inset);
+  color: var(--content-secondary);
+}
+.badge {
+  padding: 0.1875rem 0.625rem;
+  border-radius: 1rem;
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.notice {
+  display: grid;
+  gap: 0.5rem;
+  padding: 0.875rem 1.125rem;
+  border-radius: 0.875rem;
+}
+.badge.accent {
+  background: var(--surface-selected);
+  color: var(--content-accent);
+}
+.positive {
+  background: var(--tint-positive);
+  color: var(--status-positive);
+}
+.caution {
+  background: var(--tint-caution);
+  color: var(--status-caution);
+}
+.critical {
+  background: var(--tint-critical);
+  color: var(--status-critical);
+}
+.information {
+  background: var(--tint-information);
+  color: var(--status-information);
+}
 
-.tabs { display: flex; flex-wrap: wrap; gap: 0.25rem; }
-.tabs a { padding: 0.5rem 0.875rem; border-radius: 2rem; color: var(--content-secondary); font-size: 0.875rem; }
-.tabs a:hover { background: var(--surface-inset); text-decoration: none; }
-.tabs a[aria-current] { background: var(--surface-selected); box-shadow: inset 0 0 0 1px var(--action-primary); color: var(--content-accent); font-weight: 600; }
-.pager { display: flex; align-items: center; gap: 0.5rem; padding-left: 0.5rem; }
-.pager p { margin-right: auto; }
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.25rem;
+}
+.tabs a {
+  padding: 0.5rem 0.875rem;
+  border-radius: 2rem;
+  color: var(--content-secondary);
+  font-size: 0.875rem;
+}
+.tabs a:hover {
+  background: var(--surface-inset);
+  text-decoration: none;
+}
+.tabs a[aria-current] {
+  background: var(--surface-selected);
+  box-shadow: inset 0 0 0 1px var(--action-primary);
+  color: var(--content-accent);
+  font-weight: 600;
+}
+.pager {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  padding-left: 0.5rem;
+}
+.pager p {
+  margin-right: auto;
+}
 
-table { width: 100%; border-collapse: collapse; font-size: 0.875rem; }
-th, td { padding: 0.6875rem 0.875rem; text-align: left; }
-thead th { padding-top: 1rem; color: var(--content-tertiary); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
-tbody tr { border-top: var(--hairline); }
-td.narrow { width: 1%; white-space: nowrap; }
-td.narrow .actions { flex-wrap: nowrap; }
-td.half { width: 50%; }
-td.top { vertical-align: top; }
-td .badge + .detail { margin-top: 0.25rem; }
-.amount { text-align: right; }
-.plain-text { white-space: pre-wrap; overflow-wrap: anywhere; }
-.record-link { color: var(--content-primary); font-weight: 600; overflow-wrap: anywhere; }
-.record-link:hover { color: var(--content-accent); }
-.sort-link { color: inherit; }
-.sort-link::after { content: ' ↕'; }
-[aria-sort] .sort-link { color: var(--content-accent); }
-[aria-sort='ascending'] .sort-link::after { content: ' ↑'; }
-[aria-sort='descending'] .sort-link::after { content: ' ↓'; }
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 0.875rem;
+}
+th,
+td {
+  padding: 0.6875rem 0.875rem;
+  text-align: left;
+}
+thead th {
+  padding-top: 1rem;
+  color: var(--content-tertiary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+tbody tr {
+  border-top: var(--hairline);
+}
+td.narrow {
+  width: 1%;
+  white-space: nowrap;
+}
+td.narrow .actions {
+  flex-wrap: nowrap;
+}
+td.half {
+  width: 50%;
+}
+td.top {
+  vertical-align: top;
+}
+td .badge + .detail {
+  margin-top: 0.25rem;
+}
+.amount {
+  text-align: right;
+}
+.plain-text {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+.record-link {
+  color: var(--content-primary);
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+.record-link:hover {
+  color: var(--content-accent);
+}
+.sort-link {
+  color: inherit;
+}
+.sort-link::after {
+  content: ' ↕';
+}
+[aria-sort] .sort-link {
+  color: var(--content-accent);
+}
+[aria-sort='ascending'] .sort-link::after {
+  content: ' ↑';
+}
+[aria-sort='descending'] .sort-link::after {
+  content: ' ↓';
+}
 
-.rule-grid thead { position: sticky; top: 0; background: var(--surface-raised); }
-.rule-grid thead th { padding: 0.625rem 0 0.375rem; text-align: center; vertical-align: bottom; }
-.rule-grid thead th[rowspan] { padding-left: 0.875rem; text-align: left; }
-.rule-grid thead th.level { padding-top: 0; font-weight: 400; }
-.rule-grid .level span { writing-mode: sideways-lr; }
-.rule-grid tbody th { padding: 0.5rem 0.5rem 0.5rem 0.875rem; font-weight: 400; }
-.rule-grid td { width: 2.5rem; min-width: 2.25rem; padding: 0; font-size: 0.6875rem; text-align: center; }
-.rule-grid .group-start { border-left: var(--hairline); }
-:is(td, input).positive-1 { background: color-mix(in srgb, var(--status-positive) 9%, transparent); }
-:is(td, input).positive-2 { background: color-mix(in srgb, var(--status-positive) 19%, transparent); }
-:is(td, input).positive-3 { background: color-mix(in srgb, var(--status-positive) 32%, transparent); }
-:is(td, input).negative-1 { background: color-mix(in srgb, var(--status-critical) 8%, transparent); }
-:is(td, input).negative-2 { background: color-mix(in srgb, var(--status-critical) 17%, transparent); }
-:is(td, input).negative-3 { background: color-mix(in srgb, var(--status-critical) 28%, transparent); }
+.rule-grid thead {
+  position: sticky;
+  top: 0;
+  background: var(--surface-raised);
+}
+.rule-grid thead th {
+  padding: 0.625rem 0 0.375rem;
+  text-align: center;
+  vertical-align: bottom;
+}
+.rule-grid thead th[rowspan] {
+  padding-left: 0.875rem;
+  text-align: left;
+}
+.rule-grid thead th.level {
+  padding-top: 0;
+  font-weight: 400;
+}
+.rule-grid .level span {
+  writing-mode: sideways-lr;
+}
+.rule-grid tbody th {
+  padding: 0.5rem 0.5rem 0.5rem 0.875rem;
+  font-weight: 400;
+}
+.rule-grid td {
+  width: 2.5rem;
+  min-width: 2.25rem;
+  padding: 0;
+  font-size: 0.6875rem;
+  text-align: center;
+}
+.rule-grid .group-start {
+  border-left: var(--hairline);
+}
+:is(td, input).positive-1 {
+  background: color-mix(in srgb, var(--status-positive) 9%, transparent);
+}
+:is(td, input).positive-2 {
+  background: color-mix(in srgb, var(--status-positive) 19%, transparent);
+}
+:is(td, input).positive-3 {
+  background: color-mix(in srgb, var(--status-positive) 32%, transparent);
+}
+:is(td, input).negative-1 {
+  background: color-mix(in srgb, var(--status-critical) 8%, transparent);
+}
+:is(td, input).negative-2 {
+  background: color-mix(in srgb, var(--status-critical) 17%, transparent);
+}
+:is(td, input).negative-3 {
+  background: color-mix(in srgb, var(--status-critical) 28%, transparent);
+}
 
-.rows li, .label-entries li {
+.rows li,
+.label-entries li {
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -88,47 +250,206 @@ td .badge + .detail { margin-top: 0.25rem; }
   border-top: var(--hairline);
   font-size: 0.875rem;
 }
-.rows li > div { min-width: 0; }
-.rows li > span { flex: none; }
-.label-entries { counter-reset: entry; }
-.label-entries li { gap: 0.5rem; padding: 0.375rem 0; }
-.label-entries li::before { width: 1.5rem; color: var(--content-tertiary); counter-increment: entry; content: counter(entry); }
-.label-entries div { flex: 1; min-width: 0; }
-.preview-summary { margin-bottom: 0.5rem; color: var(--content-primary); font-weight: 600; }
+.rows li > div {
+  min-width: 0;
+}
+.rows li > span {
+  flex: none;
+}
+.label-entries {
+  counter-reset: entry;
+}
+.label-entries li {
+  gap: 0.5rem;
+  padding: 0.375rem 0;
+}
+.label-entries li::before {
+  width: 1.5rem;
+  color: var(--content-tertiary);
+  counter-increment: entry;
+  content: counter(entry);
+}
+.label-entries div {
+  flex: 1;
+  min-width: 0;
+}
+.preview-summary {
+  margin-bottom: 0.5rem;
+  color: var(--content-primary);
+  font-weight: 600;
+}
 
-.queue header { display: flex; align-items: center; justify-content: space-between; min-height: 2rem; }
-.queue > a { margin-top: auto; font-size: 0.875rem; font-weight: 600; }
-.queue-count { min-width: 2rem; padding: 0.3125rem 0.625rem; border-radius: 1rem; background: var(--surface-selected); color: var(--content-accent); font-weight: 700; text-align: center; }
-.all-clear { display: grid; flex: 1; place-content: center; justify-items: center; gap: 0.625rem; padding: 1.25rem 0; color: var(--content-tertiary); }
-.all-clear::before { display: grid; place-content: center; width: 2.5rem; height: 2.5rem; border-radius: 50%; background: var(--tint-positive); color: var(--status-positive); content: '✓' / ''; }
-.empty { display: grid; justify-items: center; gap: 0.625rem; padding: 4rem 1rem; color: var(--content-tertiary); text-align: center; }
+.queue header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 2rem;
+}
+.queue > a {
+  margin-top: auto;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+.queue-count {
+  min-width: 2rem;
+  padding: 0.3125rem 0.625rem;
+  border-radius: 1rem;
+  background: var(--surface-selected);
+  color: var(--content-accent);
+  font-weight: 700;
+  text-align: center;
+}
+.all-clear {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  justify-items: center;
+  gap: 0.625rem;
+  padding: 1.25rem 0;
+  color: var(--content-tertiary);
+}
+.all-clear::before {
+  display: grid;
+  place-content: center;
+  width: 2.5rem;
+  height: 2.5rem;
+  border-radius: 50%;
+  background: var(--tint-positive);
+  color: var(--status-positive);
+  content: '✓' / '';
+}
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 0.625rem;
+  padding: 4rem 1rem;
+  color: var(--content-tertiary);
+  text-align: center;
+}
 
-.figure { color: var(--content-primary); font-size: 1.75rem; font-weight: 600; }
-.figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); gap: 0.75rem; }
-.figures li { padding: 0.875rem 1.125rem; border-radius: 0.875rem; background: var(--surface-page); }
-.figures .figure { display: block; }
-progress { width: 100%; height: 0.625rem; overflow: hidden; border: 0; border-radius: 1rem; background: var(--surface-inset); }
-progress::-webkit-progress-bar { background: var(--surface-inset); }
-progress::-webkit-progress-value { background: var(--action-primary); transition: width 0.4s; }
-progress::-moz-progress-bar { background: var(--action-primary); }
+.figure {
+  color: var(--content-primary);
+  font-size: 1.75rem;
+  font-weight: 600;
+}
+.figures {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr));
+  gap: 0.75rem;
+}
+.figures li {
+  padding: 0.875rem 1.125rem;
+  border-radius: 0.875rem;
+  background: var(--surface-page);
+}
+.figures .figure {
+  display: block;
+}
+progress {
+  width: 100%;
+  height: 0.625rem;
+  overflow: hidden;
+  border: 0;
+  border-radius: 1rem;
+  background: var(--surface-inset);
+}
+progress::-webkit-progress-bar {
+  background: var(--surface-inset);
+}
+progress::-webkit-progress-value {
+  background: var(--action-primary);
+  transition: width 0.4s;
+}
+progress::-moz-progress-bar {
+  background: var(--action-primary);
+}
 
-.timeline li { position: relative; margin-left: 0.25rem; padding: 0 0 0.875rem 1.125rem; border-left: var(--hairline); font-size: 0.875rem; }
-.timeline li:last-child { padding-bottom: 0; border-color: transparent; }
-.timeline li::before { position: absolute; top: 0.375rem; left: -5px; width: 9px; height: 9px; border-radius: 50%; background: var(--action-primary); content: ''; }
+.timeline li {
+  position: relative;
+  margin-left: 0.25rem;
+  padding: 0 0 0.875rem 1.125rem;
+  border-left: var(--hairline);
+  font-size: 0.875rem;
+}
+.timeline li:last-child {
+  padding-bottom: 0;
+  border-color: transparent;
+}
+.timeline li::before {
+  position: absolute;
+  top: 0.375rem;
+  left: -5px;
+  width: 9px;
+  height: 9px;
+  border-radius: 50%;
+  background: var(--action-primary);
+  content: '';
+}
 
-.values { display: grid; grid-template-columns: 9.5rem minmax(0, 1fr); gap: 0.375rem 1rem; font-size: 0.875rem; }
-.values dt, .values del { color: var(--content-tertiary); }
-.values dd { max-height: 14rem; overflow-y: auto; color: var(--content-primary); white-space: pre-wrap; }
-.values ins { text-decoration: none; }
-details .values { margin-top: 0.5rem; }
+.values {
+  display: grid;
+  grid-template-columns: 9.5rem minmax(0, 1fr);
+  gap: 0.375rem 1rem;
+  font-size: 0.875rem;
+}
+.values dt,
+.values del {
+  color: var(--content-tertiary);
+}
+.values dd {
+  max-height: 14rem;
+  overflow-y: auto;
+  color: var(--content-primary);
+  white-space: pre-wrap;
+}
+.values ins {
+  text-decoration: none;
+}
+details .values {
+  margin-top: 0.5rem;
+}
 
-.thumbnail { display: block; width: 3.5rem; height: 5rem; border: var(--hairline); border-radius: 0.5rem; object-fit: cover; }
-.product-photo { width: 100%; max-height: 18rem; border: var(--hairline); border-radius: 1.25rem; background: #ffffff; object-fit: contain; }
+.thumbnail {
+  display: block;
+  width: 3.5rem;
+  height: 5rem;
+  border: var(--hairline);
+  border-radius: 0.5rem;
+  object-fit: cover;
+}
+.product-photo {
+  width: 100%;
+  max-height: 18rem;
+  border: var(--hairline);
+  border-radius: 1.25rem;
+  background: #ffffff;
+  object-fit: contain;
+}
 
-.article-preview { max-height: 44rem; overflow-y: auto; line-height: 1.6; }
-.article-preview:empty::before { color: var(--content-tertiary); content: 'The text appears here as you write.'; }
-.article-preview > * { margin: 0 0 0.875rem; }
-.article-preview :is(h1, h2, h3) { margin-top: 1.5rem; font: 600 1.5rem/1.15 var(--font-heading); }
-.article-preview :is(ul, ol) { padding-left: 1.25rem; list-style: revert; }
-.article-preview a { text-decoration: underline; }
-.article-preview blockquote { padding-left: 1rem; border-left: 3px solid var(--action-primary); }
+.article-preview {
+  max-height: 44rem;
+  overflow-y: auto;
+  line-height: 1.6;
+}
+.article-preview:empty::before {
+  color: var(--content-tertiary);
+  content: 'The text appears here as you write.';
+}
+.article-preview > * {
+  margin: 0 0 0.875rem;
+}
+.article-preview :is(h1, h2, h3) {
+  margin-top: 1.5rem;
+  font: 600 1.5rem/1.15 var(--font-heading);
+}
+.article-preview :is(ul, ol) {
+  padding-left: 1.25rem;
+  list-style: revert;
+}
+.article-preview a {
+  text-decoration: underline;
+}
+.article-preview blockquote {
+  padding-left: 1rem;
+  border-left: 3px solid var(--action-primary);
+}

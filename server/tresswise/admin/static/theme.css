@@ -33,19 +33,36 @@
   --floating-shadow: 0 8px 28px rgb(60 35 25 / 10%);
 }
 
-* { box-sizing: border-box; }
-h1, h2, p, ul, ol, dl, dd { margin: 0; }
-ul, ol { padding: 0; list-style: none; }
+* {
+  box-sizing: border-box;
+}
+h1,
+h2,
+p,
+ul,
+ol,
+dl,
+dd {
+  margin: 0;
+}
+ul,
+ol {
+  padding: 0;
+  list-style: none;
+}
 
 body {
   margin: 0;
   background: var(--surface-page);
   color: var(--content-secondary);
-  font: 0.9375rem/1.45 system-ui, sans-serif;
+  font:
+    0.9375rem/1.45 system-ui,
+    sans-serif;
   overflow-wrap: break-word;
 }
 
-h1, h2 {
+h1,
+h2 {
   color: var(--content-primary);
   font-family: var(--font-heading);
   font-variant-numeric: lining-nums;
@@ -53,17 +70,42 @@ h1, h2 {
   line-height: 1.12;
   overflow-wrap: anywhere;
 }
-h1 { font-size: 2.5rem; }
-h2 { font-size: 1.5rem; }
-strong { color: var(--content-primary); font-weight: 600; }
-address { font-style: normal; }
-summary { color: var(--content-accent); cursor: pointer; }
-a { color: var(--content-accent); text-decoration: none; }
-a:hover { text-decoration: underline; }
-:focus-visible { outline: 2px solid var(--action-primary); outline-offset: 2px; }
+h1 {
+  font-size: 2.5rem;
+}
+h2 {
+  font-size: 1.5rem;
+}
+strong {
+  color: var(--content-primary);
+  font-weight: 600;
+}
+address {
+  font-style: normal;
+}
+summary {
+  color: var(--content-accent);
+  cursor: pointer;
+}
+a {
+  color: var(--content-accent);
+  text-decoration: none;
+}
+a:hover {
+  text-decoration: underline;
+}
+:focus-visible {
+  outline: 2px solid var(--action-primary);
+  outline-offset: 2px;
+}
 
-.detail { color: var(--content-tertiary); font-size: 0.8125rem; }
-.nowrap { white-space: nowrap; }
+.detail {
+  color: var(--content-tertiary);
+  font-size: 0.8125rem;
+}
+.nowrap {
+  white-space: nowrap;
+}
 .eyebrow {
   color: var(--content-tertiary);
   font-size: 0.6875rem;
