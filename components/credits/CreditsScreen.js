@@ -78,7 +78,13 @@ export function CreditsScreen() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  links: { marginTop: -spacing.xs, marginBottom: -spacing.compact },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.compact,
+  },
   link: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

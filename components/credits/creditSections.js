@@ -8,7 +8,7 @@ export const CREDIT_SECTIONS = [
         text: 'Contains product and label information from Open Beauty Facts, © its contributors. Volunteers enter the labels and formulas change, so check the pack.',
         links: [
           {
-            label: 'Open Beauty Facts website',
+            label: 'Visit the project',
             url: 'https://world.openbeautyfacts.org',
           },
           {
@@ -23,7 +23,7 @@ export const CREDIT_SECTIONS = [
         text: "Ingredient names, functions, restrictions and bans come from the European Commission's database. The safety scores are ours, not the Commission's.",
         links: [
           {
-            label: 'CosIng website',
+            label: 'Search the database',
             url: 'https://ec.europa.eu/growth/tools-databases/cosing/',
           },
         ],
@@ -32,8 +32,7 @@ export const CREDIT_SECTIONS = [
   },
   {
     title: 'The hair scan',
-    description:
-      'Our model learned from these. None of their photos is in the app.',
+    description: 'Our model learned from these. The app shows none of them.',
     credits: [
       {
         name: 'Photos of hair',

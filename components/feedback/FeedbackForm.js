@@ -104,7 +104,7 @@ export function FeedbackForm({ onSent }) {
       {isOnline && sendFeedback.isError && (
         <Notice tone='critical' message={describeFailure(sendFeedback)} />
       )}
-      <PageHeading title='Tell us what you think' />
+      <PageHeading title="We're listening" />
       <Card>
         <ChipRow isWrapped>
           {Object.entries(CATEGORIES).map(([value, { label }]) => (
@@ -135,7 +135,7 @@ export function FeedbackForm({ onSent }) {
       />
       <Text variant='caption' align='center'>
         {isSignedIn
-          ? 'Our editors see this with your email address.'
+          ? 'Our editors read this without your name or email.'
           : 'As a guest, you send this anonymously.'}
       </Text>
       <LeaveDialog

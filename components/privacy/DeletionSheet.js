@@ -38,17 +38,18 @@ export function DeletionSheet({ onClose }) {
       footer={
         <>
           {error && <Notice tone='critical' message={error.message} />}
+          {/* First, so that a double tap on the row beneath keeps the account. */}
+          <Button
+            variant='secondary'
+            label='Keep my account'
+            disabled={isPending}
+            onPress={onClose}
+          />
           <Button
             variant='destructive'
             label='Delete for good'
             isBusy={isPending}
             onPress={() => mutate()}
-          />
-          <Button
-            variant='tertiary'
-            label='Keep my account'
-            disabled={isPending}
-            onPress={onClose}
           />
         </>
       }

@@ -16,7 +16,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'sparkles-outline',
         title: 'Your hair and products',
-        text: 'Scan and test results, chemical treatment, exclusions, Journey notes, your shelf and saved labels give you matches, warnings and a routine.',
+        text: 'Scan and test results, chemical treatment, exclusions, your shelf and saved labels give you matches, warnings and a routine. Journey notes are just for you.',
       },
       {
         icon: 'bag-outline',
@@ -26,7 +26,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'chatbubble-ellipses-outline',
         title: 'Feedback',
-        text: 'Your message and screenshot help us improve the app.',
+        text: 'Your message and screenshot help us improve the app. If you are signed in, they are kept with your account.',
       },
       {
         icon: 'globe-outline',
@@ -41,7 +41,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'people-outline',
         title: 'Our editors',
-        text: 'They see your orders and feedback, with your email and delivery address. They cannot open your scan or check-in photos, hair profile, exclusions, Journey or shelf.',
+        text: 'They see your orders, with your email and delivery address, and your feedback, without either. They cannot open your scan or check-in photos, hair profile, exclusions, Journey or shelf.',
       },
       {
         icon: 'cube-outline',
@@ -50,7 +50,7 @@ export const PRIVACY_SECTIONS = [
       },
       {
         icon: 'eye-off-outline',
-        title: 'No advertisers or trackers',
+        title: 'Never advertisers or trackers',
         text: 'Everyone sees the same ads. The app has no analytics or crash-reporting service.',
       },
     ],
@@ -61,7 +61,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'time-outline',
         title: 'Until you delete it',
-        text: '"Delete my data" in Settings erases your account within 30 days. "Download my data" gives you a copy whenever you like.',
+        text: '“Delete my data” in Settings erases your account within 30 days. “Download my data” gives you a copy whenever you like.',
       },
       {
         icon: 'receipt-outline',

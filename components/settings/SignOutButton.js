@@ -20,7 +20,7 @@ export function SignOutButton() {
       <Dialog
         isVisible={isConfirming}
         title='Sign out?'
-        message='Your data leaves this phone and stays in your account, ready for when you sign in again.'
+        message='We remove your data from this phone. It stays safe in your account.'
         confirmLabel='Yes, sign out'
         cancelLabel='Stay signed in'
         isBusy={isPending}

@@ -69,7 +69,7 @@ captureScreen('settings-sheets', {
 
 captureScreen('feedback', {
   path: '/feedback',
-  readyText: 'Tell us what you think',
+  readyText: "We're listening",
   states: {
     guest: { isGuest: true },
     invalid: { act: ({ page }) => pressButton(page, 'Send') },
