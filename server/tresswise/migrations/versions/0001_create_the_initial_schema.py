@@ -135,6 +135,12 @@ def upgrade() -> None:
         op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
     )
     op.create_table(
+        "common_ingredients",
+        sa.Column("ingredient_id", sa.Uuid(), nullable=False),
+        sa.Column("product_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("ingredient_id", name=op.f("pk_common_ingredients")),
+    )
+    op.create_table(
         "dismissed_label_entries",
         sa.Column("text", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("text", name=op.f("pk_dismissed_label_entries")),
@@ -1367,6 +1373,7 @@ def downgrade() -> None:
     op.drop_table("feature_guides")
     op.drop_table("editors")
     op.drop_table("dismissed_label_entries")
+    op.drop_table("common_ingredients")
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
     op.drop_table("audit_entries")
