@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../contexts/AuthContext';
 import { useAddresses, useDeleteAddress } from '../../hooks/useAddresses';
 import { spacing } from '../../theme';
+import { CardSkeletons } from '../cart/CardSkeletons';
 import { ShopSignInScreen } from '../cart/ShopSignInScreen';
 import {
   Button,
@@ -14,7 +15,6 @@ import {
   QueryView,
   Screen,
   showErrorToast,
-  SkeletonList,
 } from '../ui';
 import { AddressLines } from './AddressLines';
 
@@ -41,7 +41,7 @@ export function AddressBookScreen() {
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonList count={2} height={190} />}
+        skeleton={<CardSkeletons count={2} imageSize={36} controlHeight={44} />}
       >
         {addresses =>
           hasAddresses ? (

@@ -40,6 +40,14 @@ function createCountryOption({ code, name, hasShipping }) {
   };
 }
 
+/** The countries that the store ships to come first. */
+function listCountryOptions(countries) {
+  return [
+    ...countries.filter(country => country.hasShipping),
+    ...countries.filter(country => !country.hasShipping),
+  ].map(createCountryOption);
+}
+
 function FormPickerField({ control, name, rules, onPick, ...pickerProps }) {
   return (
     <Controller
@@ -66,6 +74,14 @@ export function AddressFields({ form, countries }) {
   const countryCode = useWatch({ control, name: 'country' });
   const country = countries.find(({ code }) => code === countryCode);
 
+  function focusOnSubmit(fieldName) {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(fieldName),
+    };
+  }
+
   function clearCountryValues() {
     form.setValue('region', '');
     form.clearErrors(['city', 'region', 'postalCode']);
@@ -78,7 +94,7 @@ export function AddressFields({ form, countries }) {
         name='country'
         label='Country'
         rules={REQUIRED}
-        options={countries.map(createCountryOption)}
+        options={listCountryOptions(countries)}
         onPick={clearCountryValues}
       />
       {country && !country.hasShipping && (
@@ -92,6 +108,7 @@ export function AddressFields({ form, countries }) {
         name='name'
         label='Full name'
         rules={REQUIRED}
+        {...focusOnSubmit('line1')}
         autoComplete='name'
         autoCapitalize='words'
         autoCorrect={false}
@@ -101,6 +118,7 @@ export function AddressFields({ form, countries }) {
         name='line1'
         label='Street address'
         rules={REQUIRED}
+        {...focusOnSubmit('line2')}
         autoComplete='address-line1'
         autoCapitalize='words'
         autoCorrect={false}

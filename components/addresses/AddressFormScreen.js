@@ -1,6 +1,5 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useAuth } from '../../contexts/AuthContext';
@@ -12,10 +11,10 @@ import {
 } from '../../hooks/useAddresses';
 import { applyFieldErrors } from '../../utils/formErrors';
 import { ShopSignInScreen } from '../cart/ShopSignInScreen';
+import { LeaveDialog } from '../forms/LeaveDialog';
 import {
   Button,
   Card,
-  Dialog,
   EmptyState,
   FormScreen,
   goBack,
@@ -61,7 +60,11 @@ export function AddressFormScreen() {
     <FormScreen title={title}>
       <QueryView
         query={addresses ? countriesQuery : addressesQuery}
-        skeleton={<SkeletonList count={5} height={76} />}
+        skeleton={
+          <Card>
+            <SkeletonList count={4} height={64} />
+          </Card>
+        }
       >
         {() => (
           <EmptyState
@@ -77,18 +80,12 @@ export function AddressFormScreen() {
 }
 
 function AddressForm({ title, address, countries }) {
-  const navigation = useNavigation();
   const form = useForm({ defaultValues: pickValues(address, ALL_FIELD_NAMES) });
   const countryCode = useWatch({ control: form.control, name: 'country' });
   const countryFields = useCountryFields(countryCode).data;
   const saveAddress = useSaveAddress(address.id);
-  const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(
-    form.formState.isDirty && !saveAddress.isSuccess,
-    ({ data }) => setBlockedAction(data.action)
-  );
-  // Leaving waits for the render that lifts the guard above.
+  // Leaving waits for the render that disables LeaveDialog.
   useEffect(() => {
     if (saveAddress.isSuccess) goBack();
   }, [saveAddress.isSuccess]);
@@ -100,14 +97,13 @@ function AddressForm({ title, address, countries }) {
     ];
     saveAddress.mutate(pickValues(values, fieldNames), {
       onError: error => {
-        if (!applyFieldErrors(error, form.setError)) showErrorToast(error);
+        if (applyFieldErrors(error, form.setError)) {
+          form.setFocus(Object.keys(error.details.fields)[0]);
+        } else {
+          showErrorToast(error);
+        }
       },
     });
-  }
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
   }
 
   return (
@@ -125,14 +121,11 @@ function AddressForm({ title, address, countries }) {
       <Card>
         <AddressFields form={form} countries={countries} />
       </Card>
-      <Dialog
-        isVisible={blockedAction !== null}
+      <LeaveDialog
+        isEnabled={form.formState.isDirty && !saveAddress.isSuccess}
         title='Leave without saving?'
         message="What you've typed will be lost."
-        confirmLabel='Leave'
         cancelLabel='Keep editing'
-        onConfirm={discardChanges}
-        onCancel={() => setBlockedAction(null)}
       />
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useCart } from '../../hooks/useCart';
-import { formatItemCount } from '../../utils/formatItemCount';
+import { formatCount } from '../../utils/productText';
 import { HeaderButton } from '../ui';
 
 export function CartButton() {
@@ -10,7 +10,7 @@ export function CartButton() {
   return (
     <HeaderButton
       icon='bag-outline'
-      label={itemCount > 0 ? `Cart, ${formatItemCount(itemCount)}` : 'Cart'}
+      label={itemCount > 0 ? `Cart, ${formatCount(itemCount, 'item')}` : 'Cart'}
       count={itemCount}
       onPress={() => router.push('/cart')}
     />

@@ -6,11 +6,12 @@ import { useCart } from '../../hooks/useCart';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../theme';
-import { formatItemCount } from '../../utils/formatItemCount';
+import { formatCount } from '../../utils/productText';
 import { formatMoney } from '../../utils/formatMoney';
 import { AmountRow } from '../checkout/AmountRow';
 import { CheckoutSteps } from '../checkout/CheckoutSteps';
-import { Button, Notice, QueryView, Screen, SkeletonList, Text } from '../ui';
+import { Button, Notice, QueryView, Screen, Text } from '../ui';
+import { CardSkeletons } from './CardSkeletons';
 import { CartLine } from './CartLine';
 import { EmptyCart } from './EmptyCart';
 import { ShopSignInScreen } from './ShopSignInScreen';
@@ -33,7 +34,7 @@ export function CartScreen() {
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonList count={3} height={168} />}
+        skeleton={<CardSkeletons count={3} imageSize={80} controlHeight={44} />}
       >
         {cart => (hasLines ? <CartContents cart={cart} /> : <EmptyCart />)}
       </QueryView>
@@ -71,7 +72,7 @@ function CartActions({ cart }) {
     <>
       {cart.canCheckOut ? (
         <AmountRow
-          label={`Subtotal · ${formatItemCount(cart.itemCount)}`}
+          label={`Subtotal · ${formatCount(cart.itemCount, 'item')}`}
           value={formatMoney(cart.subtotalMinor, cart.currency)}
           isEmphasized
           style={styles.summary}

@@ -3,7 +3,8 @@ import { Screen, SignInPrompt } from '../ui';
 const PROMPTS = {
   cart: {
     title: 'Your cart',
-    message: 'Sign in to fill a cart and have it shipped to you.',
+    message:
+      'Sign in to buy the products that suit your hair, shipped worldwide.',
   },
   orders: {
     title: 'Your orders',

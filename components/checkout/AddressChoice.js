@@ -1,29 +1,8 @@
 import { router } from 'expo-router';
 
-import { Button, ChoiceGroup, Row, RowGroup, Section } from '../ui';
+import { Button, ChoiceGroup, Section } from '../ui';
 
-export function AddressChoice({ addresses, addressId, onChange, children }) {
-  function addAddress() {
-    // Without a choice, checkout uses the newest address.
-    onChange(null);
-    router.push('/addresses/new');
-  }
-
-  if (addresses.length === 0) {
-    return (
-      <Section title='Deliver to'>
-        <RowGroup>
-          <Row
-            icon='location-outline'
-            title='Add a delivery address'
-            subtitle='We need it to work out shipping.'
-            onPress={addAddress}
-          />
-        </RowGroup>
-      </Section>
-    );
-  }
-
+export function AddressChoice({ addresses, addressId, onChange, onAddPress }) {
   return (
     <Section
       title='Deliver to'
@@ -38,16 +17,15 @@ export function AddressChoice({ addresses, addressId, onChange, children }) {
         options={addresses.map(({ id, name, lines }) => ({
           value: id,
           label: name,
-          description: lines.join(', '),
+          description: `${lines.slice(0, -1).join(', ')}\n${lines.at(-1)}`,
         }))}
       />
-      {children}
       <Button
         variant='secondary'
         size='small'
         icon='add'
         label='Add another address'
-        onPress={addAddress}
+        onPress={onAddPress}
       />
     </Section>
   );

@@ -6,14 +6,15 @@ import { useAddresses } from '../../hooks/useAddresses';
 import { useQuote } from '../../hooks/useCart';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { EmptyCart } from '../cart/EmptyCart';
+import { CardSkeletons } from '../cart/CardSkeletons';
 import { ShopSignInScreen } from '../cart/ShopSignInScreen';
 import {
+  Button,
   EmptyState,
   FormScreen,
   Notice,
   QueryView,
   Section,
-  SkeletonList,
 } from '../ui';
 import { AddressChoice } from './AddressChoice';
 import { CheckoutSteps } from './CheckoutSteps';
@@ -51,7 +52,7 @@ export function CheckoutScreen() {
       <FormScreen title='Checkout'>
         <QueryView
           query={addresses ? quoteQuery : addressesQuery}
-          skeleton={<SkeletonList count={3} height={140} />}
+          skeleton={<CardSkeletons count={4} imageSize={52} />}
         >
           {({ isPaymentAvailable }) =>
             isPaymentAvailable ? <EmptyCart /> : <CheckoutUnavailable />
@@ -67,16 +68,39 @@ export function CheckoutScreen() {
   const isPayable =
     isOnline && isQuoteCurrent && cart.canCheckOut && shipping !== null;
 
+  function addAddress() {
+    // Without a choice, the newest address is used.
+    setChosenAddressId(null);
+    router.push('/addresses/new');
+  }
+
   return (
     <FormScreen
       title='Checkout'
       actionBar={
-        <PayButton
-          addressId={addressId}
-          totalMinor={totalMinor}
-          currency={cart.currency}
-          disabled={!isPayable}
-        />
+        addressId ? (
+          <>
+            {isQuoteCurrent && !shipping && (
+              <Notice
+                tone='caution'
+                title="We can't ship here yet"
+                message='Choose another address.'
+              />
+            )}
+            <PayButton
+              addressId={addressId}
+              totalMinor={totalMinor}
+              currency={cart.currency}
+              disabled={!isPayable}
+            />
+          </>
+        ) : (
+          <Button
+            label='Add a delivery address'
+            icon='location-outline'
+            onPress={addAddress}
+          />
+        )
       }
     >
       <CheckoutSteps currentIndex={1} />
@@ -92,25 +116,24 @@ export function CheckoutScreen() {
             onActionPress={returnToCart}
           />
         ))}
-      <AddressChoice
-        addresses={addresses}
-        addressId={addressId}
-        onChange={setChosenAddressId}
-      >
-        {addressId && isQuoteCurrent && !shipping && (
-          <Notice
-            tone='caution'
-            title="We can't ship here yet"
-            message='Choose or add an address in another country to continue.'
-          />
-        )}
-      </AddressChoice>
+      {addressId && (
+        <AddressChoice
+          addresses={addresses}
+          addressId={addressId}
+          onChange={setChosenAddressId}
+          onAddPress={addAddress}
+        />
+      )}
       <Section title='Your order'>
         <PurchaseSummary
           lines={cart.lines}
           subtotalMinor={cart.subtotalMinor}
           shippingMinor={shipping?.priceMinor ?? null}
-          shippingNote={shipping && describeDeliveryTime(shipping)}
+          shippingNote={
+            shipping
+              ? describeDeliveryTime(shipping)
+              : 'Depends on your address'
+          }
           totalMinor={totalMinor}
           currency={cart.currency}
         />

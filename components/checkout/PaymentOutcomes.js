@@ -3,15 +3,14 @@ import { useEffect } from 'react';
 
 import { usePaymentAttempt, usePayOrder } from '../../hooks/useOrders';
 import { formatTime } from '../../utils/dates';
-import { formatMoney } from '../../utils/formatMoney';
-import { playSuccessHaptic, playWarningHaptic } from '../../utils/haptics';
-import { resetToRoute } from '../../utils/navigation';
+
+import { playWarningHaptic } from '../../utils/haptics';
 import { getClosingEvent } from '../orders/orderStatus';
 import { Button, EmptyState } from '../ui';
 import { OutcomeDisc } from './OutcomeDisc';
 
 /** Leaves checkout behind, so that going back does not return to it. */
-function showOrder(orderId) {
+export function showOrder(orderId) {
   if (router.canDismiss()) {
     router.dismissAll();
   }
@@ -25,28 +24,6 @@ function ViewOrderButton({ order }) {
       label='View order'
       onPress={() => showOrder(order.id)}
     />
-  );
-}
-
-export function OrderConfirmed({ order }) {
-  useEffect(() => {
-    playSuccessHaptic();
-  }, []);
-
-  return (
-    <EmptyState
-      illustration={<OutcomeDisc outcome='success' icon='checkmark' />}
-      title='Thank you'
-      message={`Order ${order.number} is confirmed. You paid ${formatMoney(order.totalMinor, order.currency)}, and can cancel within an hour.`}
-      actionLabel='View order'
-      onActionPress={() => showOrder(order.id)}
-    >
-      <Button
-        variant='tertiary'
-        label='Keep browsing'
-        onPress={() => resetToRoute('/catalog')}
-      />
-    </EmptyState>
   );
 }
 

@@ -2,11 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useAuth } from '../../contexts/AuthContext';
 import { useOrder } from '../../hooks/useOrders';
+import { CardSkeletons } from '../cart/CardSkeletons';
 import { ShopSignInScreen } from '../cart/ShopSignInScreen';
 import { isOrderClosed } from '../orders/orderStatus';
-import { QueryView, Screen, SkeletonList } from '../ui';
+import { QueryView, Screen } from '../ui';
 import { CheckoutSteps, STEP_COUNT } from './CheckoutSteps';
-import { OrderClosed, OrderConfirmed, OrderUnpaid } from './PaymentOutcomes';
+import { ConfirmationActions, OrderConfirmed } from './OrderConfirmed';
+import { OrderClosed, OrderUnpaid } from './PaymentOutcomes';
 
 function getOutcomeComponent(order) {
   if (order.status === 'pending_payment') return OrderUnpaid;
@@ -29,10 +31,11 @@ export function PaymentScreen() {
     <Screen
       title={isConfirmed ? 'Order confirmed' : 'Payment'}
       hasBackButton={!isConfirmed}
+      actionBar={isConfirmed && <ConfirmationActions orderId={orderId} />}
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonList count={2} height={160} />}
+        skeleton={<CardSkeletons count={2} imageSize={52} />}
       >
         {order => (
           <>

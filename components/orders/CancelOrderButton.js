@@ -12,7 +12,7 @@ export function CancelOrderButton({ order }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const consequence =
     order.status === 'paid'
-      ? `We'll refund ${formatMoney(order.totalMinor, order.currency)} to the card you paid with.`
+      ? `We'll refund ${formatMoney(order.totalMinor, order.currency)} to your card.`
       : "We'll stop holding these items. They stay in your cart.";
 
   function confirmCancellation() {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { formatItemCount } from '../../utils/formatItemCount';
+import { formatCount } from '../../utils/productText';
 import { formatMoney } from '../../utils/formatMoney';
 import { ProductImage } from '../products/ProductImage';
 import { Badge, Card, Divider, Icon, Text } from '../ui';
@@ -36,9 +36,11 @@ export function OrderCard({ order }) {
       <Divider />
       <View style={[styles.row, styles.footer]}>
         <Badge {...STATUS_BADGES[order.status]} />
-        <Text variant='label'>
-          <Text variant='caption'>{`${formatItemCount(itemCount)} · `}</Text>
-          {formatMoney(order.totalMinor, order.currency)}
+        <Text variant='caption'>
+          {`${formatCount(itemCount, 'item')} · `}
+          <Text variant='label'>
+            {formatMoney(order.totalMinor, order.currency)}
+          </Text>
         </Text>
       </View>
     </Card>

@@ -6,6 +6,7 @@ import { getPaymentPath, useOrder, usePayOrder } from '../../hooks/useOrders';
 import { spacing } from '../../theme';
 import { formatDate, formatTime } from '../../utils/dates';
 import { AddressLines } from '../addresses/AddressLines';
+import { CardSkeletons } from '../cart/CardSkeletons';
 import { ShopSignInScreen } from '../cart/ShopSignInScreen';
 import { PurchaseSummary } from '../checkout/PurchaseSummary';
 import { AddOrderToShelfButton } from '../shelf/AddOrderToShelfButton';
@@ -18,7 +19,6 @@ import {
   QueryView,
   Screen,
   Section,
-  SkeletonList,
   Text,
 } from '../ui';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -42,7 +42,7 @@ export function OrderScreen() {
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonList count={3} height={180} />}
+        skeleton={<CardSkeletons count={4} imageSize={52} />}
       >
         {order => <OrderDetails order={order} />}
       </QueryView>

@@ -8,7 +8,6 @@ import { buildTimeline } from './orderStatus';
 
 const NODE_SIZE = 26;
 const NODE_ICONS = { completed: 'checkmark', closed: 'close' };
-const FUTURE_CAPTIONS = { current: 'Next', upcoming: 'Later' };
 
 export function OrderTracker({ order }) {
   const styles = useStyles(createStyles);
@@ -21,10 +20,18 @@ export function OrderTracker({ order }) {
       aria-live='polite'
       style={styles.card}
     >
-      {steps.map(({ title, explanation, time, state }, index) => {
+      {steps.map(({ title, explanation, hint, time, state }, index) => {
         const nextStep = steps[index + 1];
         return (
-          <View key={title} accessible role='listitem' style={styles.step}>
+          <View
+            key={title}
+            accessible
+            role='listitem'
+            aria-label={
+              state === 'upcoming' ? `Still to come: ${title}` : undefined
+            }
+            style={styles.step}
+          >
             <View style={styles.rail}>
               <View style={[styles.node, styles[state]]}>
                 {time && (
@@ -51,9 +58,8 @@ export function OrderTracker({ order }) {
               >
                 {title}
               </Text>
-              <Text variant='caption'>
-                {time ? formatDateTime(time) : FUTURE_CAPTIONS[state]}
-              </Text>
+              {time && <Text variant='caption'>{formatDateTime(time)}</Text>}
+              {state === 'current' && <Text variant='caption'>{hint}</Text>}
               {explanation && <Text variant='detail'>{explanation}</Text>}
             </View>
           </View>

@@ -1,8 +1,8 @@
 export const STATUS_BADGES = {
   pending_payment: { label: 'Awaiting payment', tone: 'caution' },
-  paid: { label: 'Paid', tone: 'accent' },
-  shipped: { label: 'Shipped', tone: 'information' },
-  delivered: { label: 'Delivered', tone: 'positive' },
+  paid: { label: 'Paid', tone: 'information' },
+  shipped: { label: 'Shipped', tone: 'information', icon: 'cube-outline' },
+  delivered: { label: 'Delivered', tone: 'positive', icon: 'checkmark' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
   failed: { label: 'Failed', tone: 'critical' },
 };
@@ -36,11 +36,11 @@ const EVENT_TEXTS = {
   },
 };
 
-const DELIVERY_STEP_TITLES = [
-  'Order placed',
-  'Payment',
-  'Dispatch',
-  'Delivery',
+// `hint` is shown on the next step only.
+const STEPS_AFTER_PLACING = [
+  { title: 'Payment', hint: "We haven't received it yet." },
+  { title: 'Dispatch', hint: "We're getting your order ready." },
+  { title: 'Delivery', hint: 'Your parcel is with the carrier.' },
 ];
 
 export function isOrderClosed({ status }) {
@@ -61,11 +61,8 @@ export function buildTimeline(order) {
   if (isOrderClosed(order)) {
     return pastSteps;
   }
-  const futureSteps = DELIVERY_STEP_TITLES.slice(pastSteps.length).map(
-    (title, index) => ({
-      title,
-      state: index === 0 ? 'current' : 'upcoming',
-    })
+  const futureSteps = STEPS_AFTER_PLACING.slice(pastSteps.length - 1).map(
+    (step, index) => ({ ...step, state: index === 0 ? 'current' : 'upcoming' })
   );
   return [...pastSteps, ...futureSteps];
 }

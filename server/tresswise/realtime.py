@@ -20,6 +20,7 @@ from socketio import RedisManager
 from tresswise.auth.models import AuthSession
 from tresswise.config import CONNECT_TIMEOUT_SECONDS
 from tresswise.database import db, run_after_commit
+from tresswise.errors import OUTAGE_EXCEPTIONS
 
 # Bounds the entries left by a process that was killed.
 SOCKET_REGISTRY_LIFETIME = timedelta(days=7)
@@ -78,15 +79,21 @@ def find_token_session(auth: object) -> AuthSession | None:
 
 
 def accept_connection(auth: object = None) -> bool:
-    auth_session = find_token_session(auth)
-    if auth_session is None:
+    try:
+        auth_session = find_token_session(auth)
+        if auth_session:
+            register_socket(auth_session)
+    except OUTAGE_EXCEPTIONS:
+        # A refusal makes the app try again; an exception would leave it waiting.
         return False
+    return auth_session is not None
 
+
+def register_socket(auth_session: AuthSession) -> None:
     registry_key = session["registry_key"] = build_registry_key(auth_session.user_id)
     get_socket_registry().hset(registry_key, get_socket_id(), str(auth_session.id))
     get_socket_registry().expire(registry_key, SOCKET_REGISTRY_LIFETIME)
     join_room(str(auth_session.id))
-    return True
 
 
 def unregister_socket(_reason: str) -> None:

@@ -46,7 +46,7 @@ def seed_paid_order(shopper: User, address: Address, categories: list[ProductCat
             sa.select(Product.id)
             .where(Product.category == category, Product.price_minor > 0, Product.stock > 10)
             .where(Product.active)
-            .order_by(Product.name)
+            .order_by(sa.func.md5(Product.name + Product.brand))
             .limit(1)
         ).one()
         add_to_cart(shopper, product_id, 1)

@@ -129,6 +129,24 @@ def test_checking_out_again_does_not_replace_an_order_paid_unnoticed(client, pro
     assert [order["status"] for order in list_orders(client)] == ["paid"]
 
 
+def test_order_that_may_be_paid_is_not_replaced_during_an_outage(client, processor, product):
+    body = shop.prepare_checkout(client, product)
+    processor.submit_card(shop.open_payment_page(client, shop.post_order(client, body).json))
+    processor.is_available = False
+
+    assert shop.post_order(client, body).json["code"] == "payment_unavailable"
+    assert [order["status"] for order in list_orders(client)] == ["pending_payment"]
+
+
+def test_order_whose_payment_is_with_the_bank_is_not_replaced(client, processor, product):
+    body = shop.prepare_checkout(client, product)
+    page_url = shop.open_payment_page(client, shop.post_order(client, body).json)
+    processor.force_payment(page_url, status="processing")
+
+    assert shop.post_order(client, body).json["code"] == "payment_processing"
+    assert [order["status"] for order in list_orders(client)] == ["pending_payment"]
+
+
 def test_checkout_is_unavailable_without_a_gateway(client, services, product):
     services.payment_gateway = None
 

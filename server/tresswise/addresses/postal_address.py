@@ -35,7 +35,8 @@ class PostalAddress:
             "%Z": self.postal_code,
             "%n": "\n",
         }
-        layout = rules.layout
+        # Some layouts expect a region's abbreviation, which needs no comma before it.
+        layout = rules.layout.replace("%C %S", "%C, %S")
         if not self.postal_code:
             layout = layout.replace(f"{rules.postal_code_prefix}%Z", "")
         text = re.sub("%.", lambda placeholder: values.get(placeholder[0]) or "", layout)

@@ -71,8 +71,7 @@ def place_order(
     quote = build_quote(user, address)
     validate_quote(quote, expected_total_minor)
     if unpaid_order:
-        apply_event(unpaid_order, OrderEventType.REPLACED)
-        db.session.flush()
+        replace_order(unpaid_order)
 
     order = build_order(quote, address)
     order.user_id = user.id
@@ -80,6 +79,17 @@ def place_order(
     db.session.add(order)
     reserve_stock(order)
     return order
+
+
+def replace_order(order: Order) -> None:
+    if order.is_payment_processing:
+        raise ApiError(
+            409,
+            "payment_processing",
+            f"Your bank is still processing the payment for order {order.number}.",
+        )
+    apply_event(order, OrderEventType.REPLACED)
+    db.session.flush()
 
 
 def validate_repeated_request(order: Order, address: Address, expected_total_minor: int) -> None:

@@ -5,6 +5,7 @@ from tresswise.addresses.operations import get_owned_address
 from tresswise.api import Blueprint
 from tresswise.auth.decorators import get_current_user, require_user
 from tresswise.database import db
+from tresswise.errors import ApiError
 from tresswise.orders import checkout, operations, payment_pages, schemas
 from tresswise.orders.models import Order
 from tresswise.orders.settlement import settle_unpaid_order
@@ -37,13 +38,19 @@ def place_order(
     """Turn the cart into an unpaid order, which holds its stock for 30 minutes.
 
     Error codes: `cart_empty`, `insufficient_stock`, `shipping_unavailable`, `total_changed`,
-    `idempotency_key_reused`, `checkout_unavailable`.
+    `idempotency_key_reused`, `payment_processing`, `payment_unavailable`,
+    `checkout_unavailable`.
     """
     require_payment_gateway()
     user = get_current_user()
     # An earlier order that was paid unnoticed must empty the cart, not be replaced.
     if unpaid_order := checkout.find_unpaid_order(user):
-        settle_unpaid_order(unpaid_order)
+        if not settle_unpaid_order(unpaid_order):
+            raise ApiError(
+                503,
+                "payment_unavailable",
+                "We can't check the payment for your earlier order just now. Please try again.",
+            )
         db.session.commit()
 
     order = checkout.place_order(user, address_id, expected_total_minor, idempotency_key)
