@@ -17,6 +17,7 @@ SHARED_TABLES = {
     "ads",
     "articles",
     "audit_entries",
+    "common_ingredients",
     "dismissed_label_entries",
     "editor_sessions",
     "editors",

@@ -9,6 +9,7 @@ from tresswise.errors import OUTAGE_EXCEPTIONS
 from tresswise.imports.models import ImportJob, ImportStatus
 from tresswise.imports.steps import check_file, fail_job, import_next_batch, lock_job
 from tresswise.jobs import enqueue_after_commit, periodic_task
+from tresswise.products.tasks import refresh_catalog_statistics
 
 STALL_TIMEOUT = timedelta(minutes=1)
 RETENTION_PERIOD = timedelta(days=30)
@@ -38,6 +39,8 @@ def advance_import_job(job_id: str) -> None:
         raise
     if job.is_running:
         enqueue_after_commit(advance_import_job, job_id)
+    elif job.status == ImportStatus.COMPLETED:
+        enqueue_after_commit(refresh_catalog_statistics)
     db.session.commit()
 
 

@@ -6,12 +6,9 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from tresswise.database import db
 from tresswise.ingredients.library import invalidate_library
-from tresswise.ingredients.models import Ingredient, IngredientAlias
 from tresswise.jobs import enqueue_after_commit
 from tresswise.products.models import ProductIngredient, StaleProduct
 from tresswise.products.tasks import reindex_stale_products
-
-MAX_SEARCH_RESULT_COUNT = 20
 
 
 def publish_library_change(
@@ -32,25 +29,3 @@ def publish_library_change(
         insert(StaleProduct).from_select(["product_id"], product_ids).on_conflict_do_nothing()
     )
     enqueue_after_commit(reindex_stale_products)
-
-
-def search_ingredient_ids(text: str) -> list[uuid.UUID]:
-    """Find ingredients by INCI name, common name or alias: rated and short names first."""
-    alias_matches = sa.select(IngredientAlias.ingredient_id).where(
-        IngredientAlias.name.icontains(text, autoescape=True)
-    )
-    query = (
-        sa.select(Ingredient.id)
-        .where(
-            Ingredient.inci_name.icontains(text, autoescape=True)
-            | Ingredient.common_name.icontains(text, autoescape=True)
-            | Ingredient.id.in_(alias_matches)
-        )
-        .order_by(
-            Ingredient.safety_score.is_(None),
-            sa.func.length(sa.func.coalesce(Ingredient.common_name, Ingredient.inci_name)),
-            Ingredient.inci_name,
-        )
-        .limit(MAX_SEARCH_RESULT_COUNT)
-    )
-    return list(db.session.scalars(query))

@@ -7,8 +7,8 @@ from tresswise.database import db
 from tresswise.ingredients import schemas
 from tresswise.ingredients.library import build_ingredient_facts, get_library
 from tresswise.ingredients.models import Ingredient
-from tresswise.ingredients.operations import search_ingredient_ids
 from tresswise.ingredients.rubric import load_safety_rubric
+from tresswise.ingredients.search import search_ingredient_ids
 
 blueprint = Blueprint("ingredients", __name__)
 

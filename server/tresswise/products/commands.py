@@ -11,6 +11,7 @@ from tresswise.imports.exports import export_csv, export_xlsx
 from tresswise.imports.product_files import read_product_file
 from tresswise.imports.products import Outcome, RowIssue, import_batch, split_batches
 from tresswise.imports.tables import MAX_FILE_BYTES, ImportFileError
+from tresswise.products.tasks import refresh_catalog_statistics
 
 cli = AppGroup("products", help="Import and export the catalogue.")
 
@@ -37,6 +38,8 @@ def import_products(file: str, is_dry_run: bool, is_json: bool) -> None:
         counts += report.counts
         for issue in report.issues:
             click.echo(format_issue(issue, is_json))
+    if not is_dry_run:
+        refresh_catalog_statistics()
 
     if is_json:
         click.echo(json.dumps({f"{outcome}Count": counts[outcome] for outcome in Outcome}))

@@ -106,3 +106,13 @@ class SearchTerm(Model):
     )
 
     term: Mapped[str] = mapped_column(primary_key=True)
+
+
+class CommonIngredient(Model):
+    """One of the ingredients that the most catalog products list. Ingredient search ranks by it."""
+
+    __tablename__ = "common_ingredients"
+
+    # Not a foreign key, so that a recount never conflicts with the deletion of an ingredient.
+    ingredient_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    product_count: Mapped[int]

@@ -7,8 +7,17 @@ from tresswise.ingredients.library import get_library
 from tresswise.jobs import periodic_task
 from tresswise.products.indexing import index_products
 from tresswise.products.models import Product, StaleProduct
+from tresswise.products.statistics import analyze_product_tables, recount_common_ingredients
 
 BATCH_SIZE = 250
+
+
+@periodic_task(timedelta(hours=1))
+def refresh_catalog_statistics() -> None:
+    analyze_product_tables()
+    db.session.commit()
+    recount_common_ingredients()
+    db.session.commit()
 
 
 @periodic_task(timedelta(minutes=1))

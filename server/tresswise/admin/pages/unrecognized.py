@@ -15,7 +15,8 @@ from tresswise.audit.models import FieldChange, SubjectType
 from tresswise.audit.operations import Subject, record_audit_entry
 from tresswise.database import db
 from tresswise.ingredients.models import Ingredient, IngredientAlias
-from tresswise.ingredients.operations import publish_library_change, search_ingredient_ids
+from tresswise.ingredients.operations import publish_library_change
+from tresswise.ingredients.search import search_ingredient_ids
 
 PAGE_SIZE = 50
 
