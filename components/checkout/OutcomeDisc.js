@@ -2,11 +2,13 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { radii, spacing } from '../../theme';
 import { Icon } from '../ui';
 
 const DISC_SIZE = 104;
+const COMPACT_DISC_SIZE = 64;
 
 const PALETTES = {
   success: {
@@ -31,6 +33,7 @@ export function OutcomeDisc({ outcome, icon }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(0.6));
+  const size = useCompactScreen() ? COMPACT_DISC_SIZE : DISC_SIZE;
   const palette = PALETTES[outcome];
 
   useEffect(() => {
@@ -49,13 +52,18 @@ export function OutcomeDisc({ outcome, icon }) {
       aria-hidden
       style={[
         styles.halo,
-        { backgroundColor: colors[palette.halo] },
+        { padding: size * 0.15, backgroundColor: colors[palette.halo] },
         !isMotionReduced && { transform: [{ scale }] },
       ]}
     >
-      <View style={[styles.disc, { backgroundColor: colors[palette.disc] }]}>
+      <View
+        style={[
+          styles.disc,
+          { width: size, height: size, backgroundColor: colors[palette.disc] },
+        ]}
+      >
         {icon ? (
-          <Icon name={icon} size={52} color={palette.icon} />
+          <Icon name={icon} size={size / 2} color={palette.icon} />
         ) : (
           <ActivityIndicator size='large' color={colors[palette.icon]} />
         )}
@@ -67,12 +75,9 @@ export function OutcomeDisc({ outcome, icon }) {
 const styles = StyleSheet.create({
   halo: {
     marginBottom: spacing.md,
-    padding: spacing.lg,
     borderRadius: radii.round,
   },
   disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
