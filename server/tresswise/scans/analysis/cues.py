@@ -35,8 +35,8 @@ class HairCues:
 
 def measure_cues(image: Image.Image, mask: np.ndarray) -> HairCues:
     box = find_hair_box(mask)
-    patch = resize_box(image.convert("L"), box, PATCH_SIZE)
-    luma = np.asarray(patch, dtype=np.float32) / 255
+    patch = resize_box(image.convert("F"), box, PATCH_SIZE)
+    luma = np.asarray(patch).clip(0, 255) / 255
     mask_image = Image.fromarray(mask)
     patch_mask = mask_image.resize(
         patch.size, Image.Resampling.BILINEAR, convert_box_to_pixels(box, mask_image)

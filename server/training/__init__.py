@@ -1,0 +1,1 @@
+"""Training, calibration and evaluation of the hair scan model. See docs/scan-model.md."""
