@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useHairProfile } from '../../hooks/useHairProfile';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { ExclusionsRow } from '../exclusions/ExclusionsRow';
 import { TEST_SEQUENCE_HREF } from '../hairTests/navigation';
 import {
   Button,
@@ -50,6 +51,9 @@ function HairProfile({ profile }) {
   return (
     <>
       <ProfileSummary profile={profile} />
+      <RowGroup>
+        <ExclusionsRow />
+      </RowGroup>
       {profile.cards.map(card => (
         <FeatureCard key={card.feature} card={card} scanId={profile.scanId} />
       ))}
@@ -69,12 +73,6 @@ function HairProfile({ profile }) {
           title='Profile history'
           value={`Version ${profile.version}`}
           onPress={() => router.push('/profile-history')}
-        />
-        <Row
-          icon='ban-outline'
-          title='My exclusions'
-          subtitle='Allergies and ingredients you avoid'
-          onPress={() => router.push('/exclusions')}
         />
       </RowGroup>
     </>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
+import { formatList } from '../../utils/formatText';
 import {
   getCurlFamily,
   getValueLabel,
@@ -11,12 +12,6 @@ import {
 } from '../../utils/hairFeatures';
 import { Button, Card, Notice, Text } from '../ui';
 import { CurlDrawing } from '../visuals';
-
-function formatList(items) {
-  return items.length === 1
-    ? items[0]
-    : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
 
 export function ProfileSummary({ profile }) {
   const styles = useStyles(createStyles);

@@ -13,7 +13,15 @@ import {
   toAccountChanges,
   toAccountFormValues,
 } from '../account/AccountFields';
-import { Button, Card, FormScreen, PageHeading, showErrorToast } from '../ui';
+import { ExclusionsRow } from '../exclusions/ExclusionsRow';
+import {
+  Button,
+  Card,
+  FormScreen,
+  PageHeading,
+  RowGroup,
+  showErrorToast,
+} from '../ui';
 
 export function ProfileSetupScreen() {
   const { origin } = useLocalSearchParams();
@@ -69,6 +77,9 @@ export function ProfileSetupScreen() {
       <Card style={styles.card}>
         <AccountFields form={form} />
       </Card>
+      <RowGroup>
+        <ExclusionsRow title='Allergic to anything?' />
+      </RowGroup>
       <Button
         label='Save and scan later'
         variant='tertiary'

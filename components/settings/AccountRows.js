@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { AccountSheet } from '../account/AccountSheet';
+import { ExclusionsRow } from '../exclusions/ExclusionsRow';
 import { Row, RowGroup } from '../ui';
 
 export function AccountRows({ account }) {
@@ -18,12 +19,7 @@ export function AccountRows({ account }) {
             onPress={() => setIsEditing(true)}
           />
         )}
-        <Row
-          icon='ban-outline'
-          title='Exclusions'
-          subtitle='Allergies and ingredients you avoid'
-          onPress={() => router.push('/exclusions')}
-        />
+        <ExclusionsRow />
         <Row
           icon='receipt-outline'
           title='Orders'

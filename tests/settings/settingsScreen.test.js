@@ -38,7 +38,7 @@ test('the header names the account', async () => {
 });
 
 test.each([
-  [/Exclusions/, '/exclusions'],
+  [/My exclusions/, '/exclusions'],
   [/Orders/, '/orders'],
   [/Addresses/, '/addresses'],
   [/Privacy/, '/privacy'],

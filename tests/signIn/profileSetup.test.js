@@ -55,6 +55,24 @@ test('name and gender are saved as typed', async () => {
   });
 });
 
+test('allergies can be set before the first match', async () => {
+  const { user } = await renderProfileSetup();
+
+  await pressButton(user, /Allergic to anything/);
+
+  expect(screen).toHavePathname('/exclusions');
+});
+
+test('saved exclusions are summarized', async () => {
+  await renderProfileSetup({
+    'GET /exclusions': { groups: ['fragrance'], ingredients: [{ id: 'a' }] },
+  });
+
+  expect(
+    await screen.findByText('Leaving out fragrance and 1 ingredient')
+  ).toBeOnTheScreen();
+});
+
 test('leaving the scan leads to Home', async () => {
   const { user } = await renderProfileSetup();
   await answerAndContinue(user, /^No/);
