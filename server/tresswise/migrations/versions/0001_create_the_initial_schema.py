@@ -1109,6 +1109,7 @@ def upgrade() -> None:
         sa.Column("treated_yes", sa.SmallInteger(), nullable=False),
         sa.Column("treated_no", sa.SmallInteger(), nullable=False),
         sa.Column("journey_avoid_count", sa.SmallInteger(), nullable=False),
+        sa.Column("is_scored", sa.Boolean(), nullable=False),
         sa.Column("exclusion_group_mask", sa.SmallInteger(), nullable=False),
         sa.Column("is_banned_in_eu", sa.Boolean(), nullable=False),
         sa.Column("is_fully_recognized", sa.Boolean(), nullable=False),
@@ -1152,6 +1153,7 @@ def upgrade() -> None:
         sa.Column("raw_text", sa.Text(), nullable=False),
         sa.Column("is_corrected", sa.Boolean(), nullable=False),
         sa.Column("is_may_contain", sa.Boolean(), nullable=False),
+        sa.Column("sources", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["ingredient_id"],
             ["ingredients.id"],
