@@ -46,6 +46,12 @@ class LabelIngredient:
     facts: IngredientFacts | None
     is_corrected: bool
     is_may_contain: bool
+    # The exclusion groups that this label gives as the entry's origin: "Glycerin (from coconut)".
+    sources: frozenset[str]
+
+    @property
+    def exclusion_groups(self) -> frozenset[str]:
+        return self.sources.union(self.facts.exclusion_groups) if self.facts else self.sources
 
 
 class IngredientLibrary:
@@ -53,12 +59,11 @@ class IngredientLibrary:
         """`aliases` maps each alias to an INCI name."""
         self.facts_by_inci_name = {facts.inci_name: facts for facts in ingredients}
         self.facts_by_id = {facts.id: facts for facts in self.facts_by_inci_name.values()}
-        # Of two names with the same lookup key the later wins, so rated names go last.
-        inci_names = sorted(
-            self.facts_by_inci_name,
-            key=lambda name: (self.facts_by_inci_name[name].safety_score is not None, name),
-        )
-        self.names = {**aliases, **{name: name for name in inci_names}}
+        names = [*aliases.items(), *((name, name) for name in sorted(self.facts_by_inci_name))]
+        # Of two names with the same lookup key the later wins, so those of rated ingredients go
+        # last. A bare name from an inventory then cannot shadow a rated ingredient's alias.
+        names.sort(key=lambda pair: self.facts_by_inci_name[pair[1]].safety_score is not None)
+        self.names = dict(names)
 
     @functools.cached_property
     def parser(self) -> LabelParser:
@@ -70,14 +75,16 @@ class IngredientLibrary:
 
     def parse_label(self, text: str) -> list[LabelIngredient]:
         """Return the entries in label order. A repeated ingredient keeps its first index."""
-        entries_by_name: dict[str, LabelIngredient] = {}
-        for entry in self.parser.parse(text):
-            facts = self.facts_by_inci_name.get(entry.inci_name or "")
-            entries_by_name.setdefault(
-                entry.inci_name or entry.raw_text,
-                LabelIngredient(entry.raw_text, facts, entry.is_corrected, entry.is_may_contain),
+        return [
+            LabelIngredient(
+                raw_text=entry.raw_text,
+                facts=self.facts_by_inci_name.get(entry.inci_name or ""),
+                is_corrected=entry.is_corrected,
+                is_may_contain=entry.is_may_contain,
+                sources=entry.sources,
             )
-        return list(entries_by_name.values())
+            for entry in self.parser.parse(text)
+        ]
 
 
 def build_ingredient_facts(ingredient: Ingredient) -> IngredientFacts:

@@ -49,6 +49,8 @@ _HEADING = re.compile(
 _HIGHLIGHT = re.compile(r"\b(?:key|hero|star|organic|natural|certified) $", re.IGNORECASE)
 _BLEND_JOINER = re.compile(r"\( ?(?:and|et|und|y|&) ?\)|\band/or\b", re.IGNORECASE)
 _LIST_MARKER = re.compile(r"^ ?(?:\d{1,2}[.)]|-) ", re.MULTILINE)
+_NUMBERED_LIST_START = re.compile(r"(?:[^,:]{0,30}:)?\s*1[.)] ")
+_INLINE_NUMBER = re.compile(r" \d{1,2}[.)] ")
 _WRAPPED_LINE = re.compile(r"(?<![.\n])\n(?![\n*])")
 _PARENTHESIS = re.compile(r"[()]")
 _SEPARATOR = re.compile(
@@ -66,6 +68,7 @@ _SEPARATOR = re.compile(
 # Control characters that stand for structure in cleaned text.
 _MAY_CONTAIN_START = "\x01"
 _GROUP_END = "\x02"
+_PRINTED_SEPARATORS = {_MAY_CONTAIN_START: ",", _GROUP_END: ")"}
 _SENTENCE_ENDINGS = frozenset(".!?\n")
 MAX_REMARK_LENGTH = 300
 
@@ -78,6 +81,7 @@ class Fragment:
     separator: str  # The one that follows the text.
     starts_sentence: bool
     is_may_contain: bool
+    sources: frozenset[str] = frozenset()  # From the notes on its origin.
 
 
 def clean_text(text: str) -> str:
@@ -86,6 +90,8 @@ def clean_text(text: str) -> str:
     text = _TAG.sub(" ", _LINE_BREAK_TAG.sub("\n", text))
     text = unicodedata.normalize("NFC", text).translate(_CHARACTER_REPLACEMENTS)
     text = _SPACES.sub(" ", text).replace(" \n", "\n")
+    if _NUMBERED_LIST_START.match(text):
+        text = _INLINE_NUMBER.sub(";", text)
     text = _LIST_MARKER.sub(";", text)
     if text.count(",") + text.count(";") > text.count("\n"):
         text = _WRAPPED_LINE.sub(" ", text)
@@ -141,7 +147,8 @@ def split_fragments(text: str) -> list[Fragment]:
         if depth > 0 or separator == ")":
             continue
         if fragment_text := text[start : match.start()].strip(" -/"):
-            fragments.append(Fragment(fragment_text, separator, starts_sentence, is_may_contain))
+            printed = _PRINTED_SEPARATORS.get(separator, separator)
+            fragments.append(Fragment(fragment_text, printed, starts_sentence, is_may_contain))
             starts_sentence = False
         start = match.end()
         if separator in _SENTENCE_ENDINGS or (separator == " " and fragment_text):

@@ -53,12 +53,12 @@ PROSE_WORDS = _build_word_set("""
     call can caution children company component components constituent constituents contact
     contains cream cruelty daily dandruff developer directions discontinue distributed do doctor
     does enjoy expiry external eye eyes farming for formula formulated free gently gmbh grown hair
-    has have if immediately imported in inc ingredient ingredients irritation is it keep lather
-    limited llc lot ltd made manufactured massage may more must naturals net not occur occurring
-    occurs on only or origin our out package please product products purpose questions reach
-    recyclable recycle refer repeat rinse scalp see shake shampoo conditioner should skin store
-    suitable tested that the their this thoroughly to use used visit warning warnings we well wet
-    when will with without you your appliquer avec cas cheveux composant composants conseils
+    has have if immediately imported in inc ingredient ingredients inside irritation is it keep
+    lather limited llc lot ltd made manufactured massage may more must naturals net not occur
+    occurring occurs on only or origin our out package please product products purpose questions
+    reach recyclable recycle refer repeat rinse scalp see shake shampoo conditioner should skin
+    store suitable tested that the their this thoroughly to use used visit warning warnings we well
+    wet when will with without you your appliquer avec cas cheveux composant composants conseils
     conserver dans des emploi enfants est eviter evitez fabrique issu issue issus les mode
     naturellement origine par pas peau portee pour produit rincer sans shampooing sont sur tenir
     utiliser vos votre yeux anbau anwendung augen aus bei das dem der die fur haar hergestellt mit

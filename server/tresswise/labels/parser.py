@@ -15,12 +15,15 @@ from tresswise.labels.fragments import (
 from tresswise.labels.normalization import join_words, split_words
 from tresswise.labels.prose import Candidate, remove_prose
 from tresswise.labels.segmentation import split_names
+from tresswise.labels.sources import attach_origin_notes, find_sources
 from tresswise.labels.vocabulary import REMARK, NameMatch, Vocabulary
 
 MAX_LABEL_LENGTH = 10_000
 MAX_JOINED_FRAGMENT_COUNT = 3
 MAX_MARKETING_NAME_COUNT = 7
 MAX_REMARK_DEPTH = 2
+# Covers several pigments, so a color index in parentheses after it is the more exact name.
+COLLECTIVE_PIGMENT_NAME = "IRON OXIDES"
 
 _CONNECTOR = re.compile(r"(?:^| )(?:and|et|und|&) ", re.IGNORECASE)
 _REMARK_SEPARATOR = re.compile(r"[,;&]| and | - ", re.IGNORECASE)
@@ -35,6 +38,8 @@ class LabelEntry:
     inci_name: str | None
     is_corrected: bool = False
     is_may_contain: bool = False
+    # The allergenic plants that the label says it is made from, as exclusion group names.
+    sources: frozenset[str] = frozenset()
 
 
 class LabelParser:
@@ -57,8 +62,11 @@ class LabelParser:
         for candidate in self._read_label(clean_text(text)):
             inci_name, is_corrected = candidate.match or (None, False)
             raw_text = " ".join(candidate.text.split())
+            key = inci_name or tuple(split_words(raw_text))
             entry = LabelEntry(raw_text, inci_name, is_corrected, candidate.is_may_contain)
-            entries.setdefault(inci_name or tuple(split_words(raw_text)), entry)
+            entry = entries.setdefault(key, entry)
+            if sources := candidate.sources | find_sources(raw_text):
+                entries[key] = replace(entry, sources=entry.sources | sources)
         return list(entries.values())
 
     def _read_label(self, text: str) -> list[Candidate]:
@@ -80,7 +88,7 @@ class LabelParser:
 
     def _read_list(self, text: str, depth: int = 0) -> list[Candidate]:
         candidates: list[Candidate] = []
-        for fragment, match in self._join_fragments(split_fragments(text)):
+        for fragment, match in self._join_fragments(attach_origin_notes(split_fragments(text))):
             names: list[Name] = (
                 [(fragment.text, match)] if match else self._read_fragment(fragment.text)
             )
@@ -94,6 +102,7 @@ class LabelParser:
                     starts_sentence=fragment.starts_sentence and index == 0,
                     precedes_colon=fragment.separator == ":" and index == len(names) - 1,
                     is_may_contain=fragment.is_may_contain,
+                    sources=fragment.sources,
                 )
                 for index, name in enumerate(names)
             )
@@ -112,9 +121,11 @@ class LabelParser:
                     break
                 *leading, last = fragments[start:end]
                 text = "".join(f"{each.text}{each.separator} " for each in leading) + last.text
-                joined_match = self._vocabulary.find_exact(text)
+                joined_match = self._vocabulary.find_rejoined(text)
                 if joined_match:
-                    fragment = replace(fragment, text=text, separator=last.separator)
+                    fragment = replace(
+                        fragment, text=text, separator=last.separator, sources=last.sources
+                    )
                     match, next_start = joined_match, end
                     break
             yield fragment, match
@@ -133,6 +144,11 @@ class LabelParser:
     def _read_remarks(self, name: Name, depth: int) -> list[Name]:
         """Read what the parentheses of an entry hold: a synonym, or a list of its components."""
         text, match = name
+        if match and match.inci_name == COLLECTIVE_PIGMENT_NAME:
+            pigments = self._read_list(";".join(REMARK.findall(text)), depth + 1)
+            if any(each.match for each in pigments):
+                return [(each.text, each.match) for each in pigments]
+
         components: list[Name] = []
         for remark in REMARK.finditer(text):
             has_separator = _REMARK_SEPARATOR.search(remark[1]) is not None

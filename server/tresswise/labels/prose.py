@@ -24,6 +24,7 @@ class Candidate:
     starts_sentence: bool
     precedes_colon: bool
     is_may_contain: bool
+    sources: frozenset[str]
 
 
 def remove_prose(candidates: list[Candidate]) -> list[Candidate]:

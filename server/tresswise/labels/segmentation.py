@@ -14,7 +14,9 @@ MAX_KEY_LENGTH = 120
 NAME_PENALTY = 0.1  # Each covered token scores 1, so this only breaks ties.
 
 # A hyphen between two words ends a token, since some labels use it as their separator.
-_TOKEN = re.compile(r"[^\s/,*]+?(?:(?<=[a-z]{3})-(?=[a-z]{4})|(?=[\s/,*]|$))", re.IGNORECASE)
+_TOKEN = re.compile(
+    r"[^\s/,*]+?(?:(?<=[a-z]{3})-(?=[a-z]{4}|p[ep]g-\d)|(?=[\s/,*]|$))", re.IGNORECASE
+)
 
 
 def split_names(text: str, vocabulary: Vocabulary) -> list[tuple[str, NameMatch | None]]:

@@ -37,10 +37,12 @@ REMARK = re.compile(
 )
 # What optical character recognition makes of a letter inside a word.
 _LETTERS = {"0": "o", "1": "l", "rn": "m"}
-_MISREAD_LETTER = re.compile(r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[uo])rn\b", re.IGNORECASE)
+_MISREAD_LETTER = re.compile(
+    r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[a-z]{2}[oy])1\b|(?<=[uo])rn\b", re.IGNORECASE
+)
 _ORIGIN = re.compile(
     r"^(?:\w+ ){1,2}(?:derived|based|free) (?!from|of )|^\w+ (?=fragrance oil$)"
-    r"| (?:derived |sourced |made )?from .*$"
+    r"| (?:derived |sourced |made )?from .*$|^fatty (?=\w+yl alcohol$)"
 )
 
 
@@ -106,6 +108,13 @@ class Vocabulary:
         inci_name = self._get_inci_name(split_words(text))
         if inci_name is None and "(" in text:
             inci_name = self._get_inci_name(split_words(REMARK.sub(" ", text)))
+        return NameMatch(inci_name) if inci_name else None
+
+    def find_rejoined(self, text: str) -> NameMatch | None:
+        """Look up a name that a stray separator or parenthesis may have cut, with no correction."""
+        if match := self.find_exact(text):
+            return match
+        inci_name = self._find_with_common_name(split_words(text))
         return NameMatch(inci_name) if inci_name else None
 
     def find(self, text: str) -> NameMatch | None:

@@ -41,7 +41,7 @@ def describe_entry(entry: LabelIngredient, context: MatchContext) -> dict[str, A
         "safety_score": facts.safety_score if facts else None,
         "journey_avoid": bool(facts and facts.journey_avoid),
         "banned_in_eu": bool(facts and facts.banned_in_eu),
-        "is_excluded": bool(facts and context.is_excluded(facts)),
+        "is_excluded": context.is_excluded(entry),
     }
 
 
@@ -66,7 +66,7 @@ def describe_match(
 def analyze_label(label: Sequence[LabelIngredient], context: MatchContext) -> dict[str, Any]:
     summary = summarize_label(label)
     entries = [describe_entry(entry, context) for entry in label]
-    can_match = context.has_profile and any(entry.facts for entry in label)
+    can_match = context.has_profile and summary.is_scored
     return {
         "ingredients": entries,
         "match": describe_match(label, summary, context) if can_match else None,

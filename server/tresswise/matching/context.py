@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from tresswise.accounts.models import User
 from tresswise.database import db
 from tresswise.exclusions.models import Exclusions
-from tresswise.ingredients.library import IngredientFacts
+from tresswise.ingredients.library import LabelIngredient
 from tresswise.journeys.status import is_journey_active
 from tresswise.matching.features import FEATURE_LEVELS, FEATURE_VALUES
 from tresswise.profiles.models import HairProfile
@@ -36,9 +36,10 @@ class MatchContext:
         known_features = {value.partition("_")[0] for value in self.feature_values}
         return [feature for feature in FEATURE_LEVELS if feature not in known_features]
 
-    def is_excluded(self, facts: IngredientFacts) -> bool:
-        has_excluded_group = not self.excluded_groups.isdisjoint(facts.exclusion_groups)
-        return has_excluded_group or facts.id in self.excluded_ingredient_ids
+    def is_excluded(self, entry: LabelIngredient) -> bool:
+        if entry.facts and entry.facts.id in self.excluded_ingredient_ids:
+            return True
+        return not self.excluded_groups.isdisjoint(entry.exclusion_groups)
 
 
 def list_feature_values(profile: HairProfile, chemically_treated: bool | None) -> tuple[str, ...]:

@@ -22,6 +22,8 @@ class LabelSummary:
     exclusion_group_mask: int
     is_banned_in_eu: bool
     is_fully_recognized: bool
+    # False when no entry is recognized, which leaves nothing to base a match on.
+    is_scored: bool
 
 
 def weigh_ingredients(label: Sequence[LabelIngredient]) -> list[tuple[IngredientFacts, float]]:
@@ -54,8 +56,9 @@ def summarize_label(label: Sequence[LabelIngredient]) -> LabelSummary:
         contributions=compute_contributions(label),
         journey_avoid_count=sum(facts.journey_avoid for facts in recognized),
         exclusion_group_mask=build_group_mask(
-            group for facts in recognized for group in facts.exclusion_groups
+            group for entry in label for group in entry.exclusion_groups
         ),
         is_banned_in_eu=any(facts.banned_in_eu for facts in recognized),
         is_fully_recognized=0 < len(recognized) == len(label),
+        is_scored=bool(recognized),
     )

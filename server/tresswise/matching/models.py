@@ -14,6 +14,7 @@ product_contributions = sa.Table(
     # The inputs of the score.
     *(sa.Column(value, sa.SmallInteger, nullable=False) for value in FEATURE_VALUES),
     sa.Column("journey_avoid_count", sa.SmallInteger, nullable=False),
+    sa.Column("is_scored", sa.Boolean, nullable=False),
     # The inputs of filters.
     sa.Column("exclusion_group_mask", sa.SmallInteger, nullable=False),
     sa.Column("is_banned_in_eu", sa.Boolean, nullable=False),

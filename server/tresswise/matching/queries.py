@@ -21,10 +21,12 @@ IS_JOURNEY_APPROVED = (columns.journey_avoid_count == 0) & columns.is_fully_reco
 
 @functools.lru_cache(maxsize=256)
 def build_product_score(context: MatchContext) -> sa.ColumnElement[int]:
-    return build_score_expression(
+    """A product without a score ranks and filters as 0."""
+    score = build_score_expression(
         [columns[value] for value in context.feature_values],
         columns.journey_avoid_count if context.is_journey_active else sa.literal(0),
     )
+    return sa.case((columns.is_scored, score), else_=0)
 
 
 def build_match_order(context: MatchContext) -> list[sa.ColumnElement]:
@@ -70,6 +72,7 @@ def find_recommended_product_ids(
         .where(
             columns.category == requested.c.category,
             columns.is_listed,
+            columns.is_scored,
             columns.price_minor.is_not(None),
             ~columns.is_banned_in_eu,
             columns.product_id.not_in(omitted_product_ids),

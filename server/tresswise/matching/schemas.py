@@ -4,7 +4,7 @@ from tresswise.matching.analysis import JourneyStatus
 from tresswise.matching.features import FEATURE_LEVELS
 from tresswise.schemas import ResponseSchema
 
-NO_MATCH_DESCRIPTION = "Null for a guest, and for a user with no hair profile."
+NO_MATCH_DESCRIPTION = "Null for a guest, without a hair profile, or if no entry is recognized."
 
 
 class MatchSummarySchema(ResponseSchema):
@@ -52,7 +52,5 @@ class LabelAnalysisSchema(LabelFlagsSchema):
     ingredients = fields.List(fields.Nested(LabelEntrySchema))
     has_exclusions = fields.Boolean(metadata={"description": "The user excludes something."})
     match = fields.Nested(
-        MatchSchema,
-        allow_none=True,
-        metadata={"description": f"{NO_MATCH_DESCRIPTION} Also null if nothing is recognized."},
+        MatchSchema, allow_none=True, metadata={"description": NO_MATCH_DESCRIPTION}
     )

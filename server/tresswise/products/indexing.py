@@ -51,6 +51,7 @@ def build_ingredient_rows(product: Product, label: list[LabelIngredient]) -> lis
             "raw_text": entry.raw_text,
             "is_corrected": entry.is_corrected,
             "is_may_contain": entry.is_may_contain,
+            "sources": sorted(entry.sources),
         }
         for index, entry in enumerate(label)
     ]
@@ -67,6 +68,7 @@ def build_contribution_row(
         "exclusion_group_mask": summary.exclusion_group_mask,
         "is_banned_in_eu": summary.is_banned_in_eu,
         "is_fully_recognized": summary.is_fully_recognized,
+        "is_scored": summary.is_scored,
         "is_listed": product.is_listed,
         "price_minor": product.price_minor,
         "category": str(product.category),

@@ -2,6 +2,7 @@ import enum
 import uuid
 
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from tresswise.database import CreatedAtMixin, IdMixin, Model
@@ -85,6 +86,7 @@ class ProductIngredient(Model):
     raw_text: Mapped[str]
     is_corrected: Mapped[bool]
     is_may_contain: Mapped[bool]
+    sources: Mapped[list[str]] = mapped_column(ARRAY(sa.Text))
 
 
 class StaleProduct(Model):

@@ -66,6 +66,8 @@ def load_product_labels(product_ids: Sequence[uuid.UUID]) -> dict[uuid.UUID, lis
     for row in rows:
         facts = facts_by_id.get(row.ingredient_id)
         labels[row.product_id].append(
-            LabelIngredient(row.raw_text, facts, row.is_corrected, row.is_may_contain)
+            LabelIngredient(
+                row.raw_text, facts, row.is_corrected, row.is_may_contain, frozenset(row.sources)
+            )
         )
     return labels

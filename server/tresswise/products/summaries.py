@@ -56,6 +56,7 @@ def summarize_products(
             columns.journey_avoid_count,
             columns.is_banned_in_eu,
             columns.is_fully_recognized,
+            columns.is_scored,
             sa.or_(sa.false(), *build_exclusion_conditions(context)).label("is_excluded"),
             build_product_score(context).label("score"),
         )
@@ -70,7 +71,7 @@ def summarize_products(
 def build_summary(row: sa.Row, context: MatchContext) -> ProductSummary:
     product: Product = row.Product
     match = None
-    if context.profile_version is not None:
+    if context.profile_version is not None and row.is_scored:
         match = MatchSummary(
             score=row.score,
             profile_version=context.profile_version,
