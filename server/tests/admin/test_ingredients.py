@@ -160,3 +160,10 @@ def test_a_dismissed_entry_leaves_the_list_until_it_is_restored(admin, small_lib
     assert "Nothing to resolve" in admin.open("/admin/unrecognized/").submit("Dismiss").text
     admin.open("/admin/unrecognized/dismissed/").submit("Restore")
     assert "abzorb 1" in admin.open("/admin/unrecognized/").text
+
+
+def test_an_entrys_page_searches_for_the_ingredient(admin, small_library):
+    text = admin.open("/admin/unrecognized/resolve/", entry="karite", search="shea").text
+
+    assert "SHEA BUTTER" in text
+    assert "GLYCERIN" not in text

@@ -62,7 +62,13 @@ def test_signing_out_revokes_a_copy_of_the_cookie(admin):
     assert not is_signed_in(other_browser)
 
 
-def test_a_session_ends_after_twelve_hours(admin):
+def test_a_session_in_use_does_not_end(admin):
+    for hour_count in (11, 22):
+        with time_machine.travel(get_utc_now() + timedelta(hours=hour_count)):
+            assert is_signed_in(admin)
+
+
+def test_a_session_ends_after_twelve_idle_hours(admin):
     with time_machine.travel(get_utc_now() + timedelta(hours=12, minutes=1)):
         assert not is_signed_in(admin)
 

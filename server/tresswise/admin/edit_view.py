@@ -40,7 +40,7 @@ class EditView(ListView):
         """Take the locks that must precede the record's own."""
 
     def save_record(self, form: Any, record: Any) -> None:
-        form.populate_obj(record)
+        form.write_record(record)
         db.session.add(record)
 
     def handle_change(self, record: Any, changes: Sequence[FieldChange]) -> None:

@@ -121,7 +121,7 @@ class UtcTimeField(wtforms.DateTimeLocalField):
 
 
 class CheckboxListField(wtforms.SelectMultipleField):
-    widget = widgets.ListWidget(prefix_label=False)  # type: ignore[assignment]
+    widget = widgets.ListWidget(prefix_label=False)
     option_widget = widgets.CheckboxInput()
 
 

@@ -28,11 +28,11 @@ class RecordForm(wtforms.Form):
         """Return the stored values of the fields that are not attributes of the record."""
         return {}
 
-    def populate_obj(self, obj: Any) -> None:
+    def write_record(self, record: Any) -> None:
         """A subclass writes the fields that are not attributes of the record."""
         for field in self:
-            if hasattr(type(obj), field.name):
-                field.populate_obj(obj, field.name)
+            if hasattr(type(record), field.name):
+                field.populate_obj(record, field.name)
 
     def take_snapshot(self) -> dict[str, str]:
         snapshot = {}
@@ -40,7 +40,7 @@ class RecordForm(wtforms.Form):
             if isinstance(field, EffectGridField):
                 snapshot.update(field.describe_cells())
             else:
-                snapshot[field.label.text] = describe_field(field)
+                snapshot[str(field.label.text)] = describe_field(field)
         return snapshot
 
 

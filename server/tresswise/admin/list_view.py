@@ -92,9 +92,6 @@ class ListView(ModelView):
         return super().get_count_query().filter(*self.list_conditions())
 
     def get_list(self, page: int | None, *args: Any, **kwargs: Any) -> Any:
-        # Flask-Admin passes the query string to `url_for`, which reserves these names.
-        if any(name in ("self", "endpoint") or name.startswith("_") for name in request.args):
-            abort(400)
         return super().get_list(get_requested_page_index(), *args, **kwargs)
 
     def build_key_condition(self) -> Condition:

@@ -71,7 +71,7 @@ class ReviewedEditView(EditView):
             return self.render("review.html", **page), 422
 
         changes = list_changes(ReviewForm(record=record).take_snapshot(), form.take_snapshot())
-        form.populate_obj(record)
+        form.write_record(record)
         self.audit_action("Review recorded", record, changes)
         db.session.commit()
         flash("Review recorded. The app shows it until the next edit.", "positive")

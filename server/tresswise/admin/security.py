@@ -7,8 +7,9 @@ from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import validate_csrf
 from wtforms import ValidationError
 
+from tresswise.database import db
 from tresswise.editors.models import Editor
-from tresswise.editors.operations import find_session_editor
+from tresswise.editors.operations import renew_editor_session
 from tresswise.errors import ApiError
 from tresswise.imports.tables import MAX_FILE_BYTES
 from tresswise.schemas import UNSTORABLE_CHARACTER
@@ -44,16 +45,24 @@ def guard_admin_request() -> ResponseReturnValue | None:
         return None
     if request.blueprint not in PUBLIC_BLUEPRINTS:
         session_id = session.get(SESSION_ID_KEY)
-        g.editor = find_session_editor(uuid.UUID(session_id)) if session_id else None
+        g.editor = renew_editor_session(uuid.UUID(session_id)) if session_id else None
+        db.session.commit()
         if g.editor is None:
             return redirect(url_for("admin_sign_in.request_code"))
     if request.endpoint in BODY_LIMITS_BY_ENDPOINT:
         request.max_content_length = BODY_LIMITS_BY_ENDPOINT[request.endpoint]
     if request.method not in ("GET", "HEAD", "OPTIONS"):
         verify_csrf_token()
-    if any(UNSTORABLE_CHARACTER.search(value) for value in request.args.values()):
-        abort(400)
+    validate_query_string()
     return None
+
+
+def validate_query_string() -> None:
+    for name, value in request.args.items():
+        # Flask-Admin passes a list's arguments to `url_for`, which reserves these names.
+        is_reserved = name in ("self", "endpoint") or name.startswith("_")
+        if is_reserved or UNSTORABLE_CHARACTER.search(value):
+            abort(400)
 
 
 def verify_csrf_token() -> None:

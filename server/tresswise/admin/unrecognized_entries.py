@@ -51,7 +51,9 @@ def list_unrecognized_entries(
 
 
 def list_example_products(text: str) -> Sequence[Product]:
-    product_ids = sa.select(ProductIngredient.product_id).where(IS_UNRECOGNIZED, text == ENTRY_TEXT)
+    product_ids = sa.select(ProductIngredient.product_id).where(
+        IS_UNRECOGNIZED, ENTRY_TEXT.in_([text])
+    )
     return db.session.scalars(
         sa.select(Product).where(Product.id.in_(product_ids.limit(EXAMPLE_COUNT)))
     ).all()

@@ -105,7 +105,7 @@ def parse_category(text: str) -> ProductCategory:
             return CATEGORIES_BY_KEY[key]
         if key.startswith("dryshampoo"):  # Its parent tag is "shampoos".
             break
-    names = ", ".join(ProductCategory)
+    names = ", ".join(ProductCategory).replace("_", "-")
     raise CellError(f"The category {quote_cell(text)} is not one of {names}.")
 
 

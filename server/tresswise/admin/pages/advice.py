@@ -88,10 +88,10 @@ class RoutineAdviceForm(RecordForm):
         if not (field.data or self.frequency.data or self.technique.data or self.reason.data):
             raise wtforms.ValidationError("Fill in at least one of the four texts.")
 
-    def populate_obj(self, obj: RoutineAdvice) -> None:
-        super().populate_obj(obj)
-        obj.feature_value = self.audience.data or None
-        obj.key = obj.key or f"{EDITOR_KEY_PREFIX}{uuid.uuid4().hex}"
+    def write_record(self, record: RoutineAdvice) -> None:
+        super().write_record(record)
+        record.feature_value = self.audience.data or None
+        record.key = record.key or f"{EDITOR_KEY_PREFIX}{uuid.uuid4().hex}"
 
 
 class RoutineAdviceView(ReviewedEditView):

@@ -57,7 +57,7 @@ class ArticleForm(RecordForm):
     )
     is_published = wtforms.BooleanField("Publish", description="Unticked, it stays a draft.")
     publish_time = UtcTimeField(
-        "Publish at", description="Leave empty for now, or choose a later time to schedule it."
+        "Publish at", description="Empty is now; a later time schedules it."
     )
 
     def read_derived_values(self) -> dict[str, Any]:
@@ -80,16 +80,16 @@ class ArticleForm(RecordForm):
         if was_draft and self.publish_time.data and not field.data:
             raise wtforms.ValidationError("Tick this to schedule the article, or clear the time.")
 
-    def populate_obj(self, obj: Article) -> None:
-        super().populate_obj(obj)
-        obj.tags = self.list_tags()
-        stored_time = obj.published_at and obj.published_at.replace(second=0, microsecond=0)
+    def write_record(self, record: Article) -> None:
+        super().write_record(record)
+        record.tags = self.list_tags()
+        stored_time = record.published_at and record.published_at.replace(second=0, microsecond=0)
         if not self.is_published.data:
-            obj.published_at = None
+            record.published_at = None
         elif self.publish_time.data is None:
-            obj.published_at = get_utc_now()
+            record.published_at = get_utc_now()
         elif self.publish_time.data != stored_time:
-            obj.published_at = self.publish_time.data
+            record.published_at = self.publish_time.data
 
 
 class ArticleView(ReviewedEditView):

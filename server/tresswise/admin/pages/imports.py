@@ -88,7 +88,7 @@ class ImportView(BaseView):
     def confirm_job(self) -> ResponseReturnValue:
         job = lock_requested_job()
         if job.status == ImportStatus.CHECKED:
-            audit_job_action("Import started", job)
+            audit_job_action("Started", job)
             # The import's price changes are logged under the editor who confirms it.
             job.editor_id = get_current_editor().id
             operations.confirm_import_job(job.id)
@@ -102,7 +102,7 @@ class ImportView(BaseView):
             flash("The import had already finished.")
             return redirect(self.get_url(".show_job", id=job.id))
         if job.status == ImportStatus.IMPORTING:
-            audit_job_action("Import stopped", job)
+            audit_job_action("Stopped", job)
             flash("Import stopped. The products already imported stay.", "positive")
         else:
             flash("File discarded.", "positive")

@@ -63,7 +63,7 @@ class IngredientForm(RecordForm):
     alias_lines = TextField(
         "Aliases",
         max_length=20_000,
-        rows=4,
+        rows=8,
         description="One a line: other names, spellings and translations of this same substance.",
     )
     rubric_key = wtforms.SelectField(
@@ -141,21 +141,21 @@ class IngredientForm(RecordForm):
         if self.journey_rule.data == "avoid" and not (field.data or has_class_reason):
             raise wtforms.ValidationError("Tell shoppers why the Journey avoids it.")
 
-    def populate_obj(self, obj: Ingredient) -> None:
+    def write_record(self, record: Ingredient) -> None:
         ingredient_class = self.get_selected_class()
-        stored_aliases = {alias.name: alias for alias in obj.aliases}
-        obj.aliases = [
+        stored_aliases = {alias.name: alias for alias in record.aliases}
+        record.aliases = [
             stored_aliases.get(name) or IngredientAlias(name=name)
             for name in self.list_alias_names()
         ]
-        super().populate_obj(obj)
-        obj.ingredient_class = ingredient_class
-        obj.journey_avoid = JOURNEY_RULES[self.journey_rule.data]
-        if self.rubric_key.data != (obj.safety_basis or ""):
+        super().write_record(record)
+        record.ingredient_class = ingredient_class
+        record.journey_avoid = JOURNEY_RULES[self.journey_rule.data]
+        if self.rubric_key.data != (record.safety_basis or ""):
             rubric_row = load_safety_rubric().get(self.rubric_key.data)
-            obj.safety_basis = rubric_row.key if rubric_row else None
-            obj.safety_score = rubric_row.score if rubric_row else None
-            obj.banned_in_eu = self.rubric_key.data == BANNED_BASIS
+            record.safety_basis = rubric_row.key if rubric_row else None
+            record.safety_score = rubric_row.score if rubric_row else None
+            record.banned_in_eu = self.rubric_key.data == BANNED_BASIS
 
 
 class IngredientView(ReviewedEditView):

@@ -33,7 +33,7 @@ class ShipmentForm(wtforms.Form):
 
 class OrderView(ListView):
     model_class = Order
-    search_hint = "Order number, name, email or tracking number"
+    search_hint = "Order, name, email or tracking"
     load_options = (selectinload(Order.items),)
 
     column_list = ("serial_number", "address_values", "items", "total_minor", "status")

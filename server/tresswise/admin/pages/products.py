@@ -77,15 +77,13 @@ class ProductForm(RecordForm):
         rows=6,
         description="Paste it as it is printed on the pack.",
     )
-    price_minor = PriceField(
-        "Price", description="Without a price it can be found and matched, but not bought."
-    )
+    price_minor = PriceField("Price", description="Without one, it is matched but not sold.")
     opening_stock = WholeNumberField(
         "Opening stock", minimum=0, maximum=cells.MAX_STOCK, is_required=False
     )
     active = wtforms.BooleanField("Show in the app", default=True)
     photo = wtforms.FileField(
-        "Photo",
+        "Upload",
         description=f"{PHOTO_REQUIREMENT} Without one, the app draws the pack.",
         render_kw={"accept": "image/jpeg,image/png,image/webp", "data-max-bytes": MAX_UPLOAD_BYTES},
     )
@@ -121,18 +119,20 @@ class ProductForm(RecordForm):
         except ApiError:
             raise wtforms.ValidationError(f"We can't use that file. {PHOTO_REQUIREMENT}") from None
 
-    def populate_obj(self, obj: Product) -> None:
-        super().populate_obj(obj)
+    def write_record(self, record: Product) -> None:
+        super().write_record(record)
         if self.record is None:
-            obj.stock = self.opening_stock.data or 0
+            record.stock = self.opening_stock.data or 0
         if self.photo_content:
-            obj.image = store_image(self.photo_content, MediaPurpose.PUBLIC, owner=None)
+            record.image = store_image(self.photo_content, MediaPurpose.PUBLIC, owner=None)
         elif self.should_remove_photo and self.should_remove_photo.data:
-            obj.image = None
+            record.image = None
 
     def take_snapshot(self) -> dict[str, str]:
         snapshot = super().take_snapshot()
+        snapshot.pop("Upload")
         snapshot.pop("Remove the current photo", None)
+        snapshot["Photo"] = ""
         if image := self.record.image:
             size = f"{image.width} × {image.height}, {image.byte_count / 1024:,.1f} kB"
             snapshot["Photo"] = f"{size}, uploaded {format_time(image.created_at)}"
@@ -179,7 +179,7 @@ class ProductView(EditView):
         get_library(lock=True)
 
     def save_record(self, form: ProductForm, record: Product) -> None:
-        form.populate_obj(record)
+        form.write_record(record)
         save_products([record])
 
     @expose("/label-preview/", methods=("POST",))

@@ -54,9 +54,9 @@ class RuleForm(RecordForm):
         if self.journey_avoid.data and not field.data:
             raise wtforms.ValidationError("Tell shoppers why the Journey avoids it.")
 
-    def populate_obj(self, obj: IngredientClass) -> None:
-        super().populate_obj(obj)
-        obj.key = obj.key or uuid.uuid4().hex
+    def write_record(self, record: IngredientClass) -> None:
+        super().write_record(record)
+        record.key = record.key or uuid.uuid4().hex
 
 
 class RuleView(ReviewedEditView):

@@ -1,3 +1,5 @@
+from typing import Any
+
 import wtforms
 from flask import request
 from wtforms.validators import InputRequired
@@ -38,7 +40,7 @@ class ShippingRateForm(RecordForm):
             del self.country
 
     def validate_country(self, field: wtforms.SelectField) -> None:
-        if field.data in COUNTRY_NAMES and db.session.get(ShippingRate, field.data):
+        if not field.errors and db.session.get(ShippingRate, field.data) is not None:
             raise wtforms.ValidationError("This country already has a rate.")
 
     def validate_price_minor(self, field: PriceField) -> None:
@@ -60,7 +62,7 @@ class ShippingRateView(EditView):
     column_labels = {"price_minor": "Price", "min_days": "Delivery"}
     page_size = len(COUNTRY_NAMES)
 
-    def get_list(self, *args: object, **kwargs: object) -> tuple[int, list[ShippingRate]]:
+    def get_list(self, *args: Any, **kwargs: Any) -> Any:
         """All rates fit on one page, in the order of their countries' names."""
         rates = sorted(self.get_query(), key=self.get_record_name)
         return len(rates), rates

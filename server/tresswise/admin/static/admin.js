@@ -1,5 +1,6 @@
 const PREVIEW_DELAY_MS = 300;
 const PROGRESS_INTERVAL_MS = 1000;
+const RESUBMIT_DELAY_MS = 5000;
 const BYTES_PER_MEGABYTE = 2 ** 20;
 
 /** Shows the server's rendering of the field that `data-preview-of` names. */
@@ -86,13 +87,9 @@ function handleSubmit(event) {
   if (confirmation && !confirm(confirmation)) {
     event.preventDefault();
   } else if (event.target.method === 'post' && event.submitter) {
-    event.submitter.disabled = true;
-  }
-}
-
-function enableButtons() {
-  for (const button of document.querySelectorAll('button:disabled')) {
-    button.disabled = false;
+    const button = event.submitter;
+    button.disabled = true;
+    setTimeout(() => (button.disabled = false), RESUBMIT_DELAY_MS);
   }
 }
 
@@ -101,6 +98,3 @@ document.querySelectorAll('[data-progress]').forEach(pollProgress);
 document.querySelectorAll('[data-max-bytes]').forEach(limitFileSize);
 document.querySelectorAll('[data-unsaved]').forEach(guardUnsavedChanges);
 document.addEventListener('submit', handleSubmit);
-// The page remains after Back, and after the editor declines to leave it.
-window.addEventListener('pageshow', enableButtons);
-window.addEventListener('focus', enableButtons);

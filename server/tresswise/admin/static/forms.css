@@ -20,6 +20,12 @@ textarea {
 textarea {
   resize: vertical;
 }
+select {
+  padding-right: 2.25rem;
+  background: var(--surface-raised) url('chevron.svg') no-repeat right 0.875rem
+    center;
+  appearance: none;
+}
 [aria-invalid='true'] {
   border-color: var(--status-critical);
   box-shadow: 0 0 0 1px var(--status-critical);
@@ -62,9 +68,6 @@ input.code {
 }
 .fields > .wide {
   grid-column: 1 / -1;
-}
-.fields > :empty {
-  display: none;
 }
 .field {
   display: flex;

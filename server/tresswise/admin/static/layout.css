@@ -115,8 +115,8 @@
   align-items: start;
   gap: 1rem;
 }
-.columns:has(.article-preview) {
-  grid-template-columns: minmax(0, 1fr) 25rem;
+.columns:has([data-preview-of]) {
+  grid-template-columns: minmax(0, 1fr) 26rem;
 }
 .toolbar {
   display: flex;
@@ -149,7 +149,7 @@
 
 @media (width < 70rem) {
   .columns,
-  .columns:has(.article-preview) {
+  .columns:has([data-preview-of]) {
     grid-template-columns: minmax(0, 1fr);
   }
   .card.flush {

@@ -6,7 +6,7 @@
     <meta name="robots" content="noindex">
     <title>{% block title %}{% endblock %} · Tresswise</title>
     <link rel="icon" href="{{ url_for('admin_assets.static', filename='mark.svg') }}">
-    {% for name in ('theme', 'layout', 'components', 'forms') %}
+    {% for name in ('theme', 'layout', 'components', 'tables', 'records', 'forms') %}
       <link rel="stylesheet" href="{{ url_for('admin_assets.static', filename=name ~ '.css') }}">
     {% endfor %}
     <script type="module" src="{{ url_for('admin_assets.static', filename='admin.js') }}"></script>

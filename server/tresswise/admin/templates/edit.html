@@ -17,6 +17,10 @@
     <p class="notice critical" role="alert">Not saved. Check the marked fields.</p>
   {% endif %}
 
+  {% if request.files.values() | selectattr('filename') | list %}
+    <p class="notice">Your browser doesn't keep a chosen file. Choose it again before you save.</p>
+  {% endif %}
+
   <div class="columns">
     <form class="stack" method="post" enctype="multipart/form-data" data-unsaved="{{ 'true' if request.method == 'POST' else 'false' }}">
       {{ forms.csrf() }}
@@ -27,7 +31,6 @@
           <div class="fields">
             {% for name in field_names if name in form %}
               {{ forms.field(form[name], record.ingredient_class.good_for if record and record.ingredient_class else {}) }}
-              {% block after_field scoped %}{% endblock %}
             {% endfor %}
           </div>
         </section>

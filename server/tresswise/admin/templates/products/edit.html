@@ -3,12 +3,6 @@
 
 {% block lead %}{{ record.brand if record }}{% endblock %}
 
-{% block after_field %}
-  {% if name == 'label_text' %}
-    <div class="wide" data-preview-of="label_text" data-preview-url="{{ url_for('.preview_label') }}"></div>
-  {% endif %}
-{% endblock %}
-
 {% block side %}
   {% if record %}
     {% if admin_view.has_wrong_check_digit(record) %}
@@ -21,4 +15,8 @@
       {{ forms.stock_change(record, url_for('.edit_view', id=record.id)) }}
     </section>
   {% endif %}
+  <section class="card">
+    <h2>How the label reads</h2>
+    <div class="label-preview" data-preview-of="label_text" data-preview-url="{{ url_for('.preview_label') }}"></div>
+  </section>
 {% endblock %}
