@@ -26,6 +26,9 @@ def build_development_app(environ: Mapping[str, str], scan_analyzer: ScanAnalyze
     )
     app = app_factory.create_app(load_config(environ), services)
     app.config["SESSION_COOKIE_SECURE"] = False  # Development has no HTTPS.
+    app.config["DATABASE_SETUP_HINT"] = (
+        "With PostgreSQL and Redis running, run `poetry run python -m dev.prepare` in server/."
+    )
     app.register_blueprint(inbox.blueprint)
     mount_fake_processor(app, environ)
     preview_origins = [

@@ -40,8 +40,13 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
             "pool_pre_ping": True,
             # Statement parameters include email addresses, which must stay out of logged errors.
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            "connect_args": {
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                # A prepared statement gets a generic plan, which ignores how selective a filter is.
+                "prepare_threshold": None,
+            },
         },
+        "DATABASE_SETUP_HINT": "Check DATABASE_URL, then run `flask db upgrade`.",
         "REDIS_URL": redis_url,
         "STORE_CURRENCY": currency,
         # The payment page may only return to these. The scheme is set in app.json.

@@ -6,7 +6,10 @@ from typing import Any
 import redis.exceptions
 import sqlalchemy.exc
 from flask import Flask, Response, jsonify
+from sqlalchemy.orm.exc import ObjectDeletedError
 from werkzeug.exceptions import HTTPException
+
+from tresswise.media.stores import MediaStoreError
 
 logger = logging.getLogger(__name__)
 
@@ -26,6 +29,7 @@ OUTAGE_EXCEPTIONS = (
     sqlalchemy.exc.TimeoutError,
     redis.exceptions.ConnectionError,
     redis.exceptions.TimeoutError,
+    MediaStoreError,
 )
 OUTAGE_RETRY_SECONDS = 5
 
@@ -87,12 +91,18 @@ def handle_http_exception(exception: HTTPException) -> Response:
 
 
 def handle_outage(exception: Exception) -> Response:
-    logger.error("PostgreSQL or Redis is unavailable: %s", type(exception).__name__)
+    logger.error("A backing service is unavailable: %r", exception)
     return build_error_response(ApiError.from_status(503, retry_after_seconds=OUTAGE_RETRY_SECONDS))
+
+
+def handle_deleted_record(_exception: ObjectDeletedError) -> Response:
+    """A concurrent transaction, such as an account's purge, deleted a row that was in use."""
+    return build_error_response(NotFoundError())
 
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(ObjectDeletedError, handle_deleted_record)
     for exception_class in OUTAGE_EXCEPTIONS:
         app.register_error_handler(exception_class, handle_outage)

@@ -42,6 +42,9 @@ def create_celery(app: Flask) -> Celery:
     celery.conf.update(
         broker_url=app.config["REDIS_URL"],
         broker_connection_retry_on_startup=True,
+        # By default a worker exits after 100 failed reconnections.
+        broker_connection_max_retries=None,
+        # A request that enqueues a job fails at once instead of waiting for Redis.
         broker_transport_options={
             "socket_connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "max_retries": 0,

@@ -74,3 +74,14 @@ def test_unknown_ingredient_is_refused_and_changes_nothing(client):
 
     assert reply.status_code == 422
     assert client.get("/exclusions").json["groups"] == ["wheat"]
+
+
+@pytest.mark.parametrize("entry", ["Glycerin (from wheat)", "Hydrolyzed Zorblex Wheat Protein"])
+def test_origin_stated_on_the_label_is_excluded(client, entry):
+    product = ProductFactory(label_text=f"Shea Butter, {entry}")
+
+    client.put("/exclusions", json={"groups": ["wheat"], "ingredientIds": []})
+
+    entries = client.get(f"/products/{product.id}").json["ingredients"]
+    assert [item["rawText"] for item in entries if item["isExcluded"]] == [entry]
+    assert list_recommended_names(client) == []

@@ -45,3 +45,9 @@ def test_command_continues_after_an_invalid_line(app):
 
     codes = [json.loads(line).get("code") for line in result.stdout.splitlines()]
     assert codes == ["bad_request", "validation_failed", None]
+
+
+def test_characters_a_minute_are_limited(guest_client):
+    statuses = [analyze_label(guest_client, "a" * 10_000).status_code for _ in range(51)]
+
+    assert statuses == [200] * 50 + [429]

@@ -78,3 +78,7 @@ def test_unknown_last_entry_is_listed(text):
 
 def test_unknown_entry_after_an_aside_is_listed():
     assert read_names("Aqua, for your hair, Zorbax") == ["AQUA", "?Zorbax"]
+
+
+def test_heading_that_ends_like_a_chemical_is_not_an_entry():
+    assert read_names("What's inside: Aqua, Mica") == ["AQUA", "MICA"]

@@ -148,3 +148,25 @@ def test_may_contain_ends_at_its_bracket():
 
 def test_repeated_ingredient_keeps_its_first_index():
     assert read_names("Aqua, Urea, Water, Mica") == ["AQUA", "UREA", "MICA"]
+
+
+@pytest.mark.parametrize(
+    "label", ["1. Aqua 2. Polysorbate 20 3. Mica", "INCI: 1) Aqua 2) Polysorbate 20 3) Mica"]
+)
+def test_numbers_separate_a_list_on_one_line(label):
+    assert read_names(label) == ["AQUA", "POLYSORBATE 20", "MICA"]
+
+
+@pytest.mark.parametrize("name", ["Cocos Nucifera Coconut) Oil", "Cocos Nucifera (Coconut Oil"])
+def test_lone_parenthesis_does_not_cut_a_name(name):
+    assert read_names(f"Aqua, {name}, Mica") == ["AQUA", "COCOS NUCIFERA OIL", "MICA"]
+
+
+def test_hyphen_separates_a_name_from_a_following_peg():
+    expected = ["AQUA", "GLYCERIN", "PEG-12 DIMETHICONE", "MICA"]
+
+    assert read_names("AQUA-GLYCERIN-PEG-12 DIMETHICONE-MICA") == expected
+
+
+def test_color_indexes_replace_their_collective_name():
+    assert read_names("Mica, Iron Oxides (CI 77491, CI 77492)") == ["MICA", "CI 77491", "CI 77492"]

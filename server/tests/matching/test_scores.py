@@ -127,3 +127,21 @@ def test_guest_gets_no_match_from_any_endpoint(guest_client):
 
 def test_user_without_a_profile_gets_no_match(client):
     assert get_match(client, ProductFactory()) is None
+
+
+def test_unreadable_label_has_no_match_and_is_listed_last(client, user, small_library):
+    create_coily_profile(user, curl_pattern="1")
+    unreadable = ProductFactory(name="Unreadable", label_text="Zorblex")
+    ProductFactory(name="Poor match", label_text="Aqua, Shea Butter")
+
+    products = client.get("/products").json["products"]
+
+    assert [item["name"] for item in products] == ["Poor match", "Unreadable"]
+    assert products[1]["match"] is get_match(client, unreadable) is None
+
+
+def test_unreadable_label_is_never_recommended(client, user, small_library):
+    create_coily_profile(user)
+    ProductFactory(label_text="Zorblex")
+
+    assert not any(row["products"] for row in client.get("/home").json["rows"])

@@ -1,7 +1,10 @@
+from urllib.parse import urlsplit
+
 import pytest
 from moto.server import ThreadedMotoServer
 
-from tresswise.media.stores import DiskMediaStore, S3MediaStore
+from tests.support.tcp_proxy import TcpProxy
+from tresswise.media.stores import DiskMediaStore, MediaStoreError, S3MediaStore
 
 
 @pytest.fixture(scope="module")
@@ -38,3 +41,13 @@ def test_deletion_is_idempotent(store):
 
     with pytest.raises(FileNotFoundError):
         store.read_file("deleted.jpg")
+
+
+@pytest.mark.parametrize("store", ["s3"], indirect=True)
+def test_unreachable_bucket_raises_the_store_error(store, s3_endpoint_url):
+    proxy = TcpProxy("127.0.0.1", urlsplit(s3_endpoint_url).port)
+    proxied_store = S3MediaStore(store.bucket, f"http://127.0.0.1:{proxy.port}")
+
+    with proxy.simulate_outage(), pytest.raises(MediaStoreError):
+        proxied_store.read_file("written.jpg")
+    proxy.close()

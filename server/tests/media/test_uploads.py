@@ -9,6 +9,7 @@ from tests.support.images import create_image_bytes, upload_image
 from tresswise.database import get_utc_now
 from tresswise.media import operations
 from tresswise.media.images import MAX_UPLOAD_BYTES
+from tresswise.media.stores import DiskMediaStore
 
 
 def upload_and_download(client, content):
@@ -73,9 +74,25 @@ def test_unreadable_file_is_refused_and_not_stored(client, services, content):
     assert services.media_store.files == {}
 
 
-def test_decompression_bomb_is_refused_from_its_header(client):
+def test_large_jpeg_is_stored_at_the_maximum_size(client):
+    reply = upload_image(client, create_image_bytes((6000, 4500))).json
+
+    assert (reply["width"], reply["height"]) == (2048, 1536)
+
+
+def test_store_outage_gives_a_503(client, services, tmp_path):
+    (tmp_path / "file").touch()
+    services.media_store = DiskMediaStore(tmp_path / "file")
+
+    reply = upload_image(client)
+
+    assert (reply.status_code, reply.json["code"]) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize("side", [7000, 9000])
+def test_decompression_bomb_is_refused_from_its_header(client, side):
     output = io.BytesIO()
-    Image.new("1", (9000, 9000)).save(output, "PNG")
+    Image.new("1", (side, side)).save(output, "PNG")
     header_only = output.getvalue()[:200]
 
     assert upload_image(client, header_only).json["code"] == "image_too_large"

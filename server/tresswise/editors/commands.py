@@ -1,14 +1,14 @@
 import click
 import sqlalchemy as sa
-from flask.cli import AppGroup
 from marshmallow import ValidationError
 
 from tresswise.auth.schemas import CodeRequestSchema, normalize_email
+from tresswise.cli import CommandGroup
 from tresswise.database import db
 from tresswise.editors.models import Editor
 from tresswise.editors.operations import find_editor, revoke_all_editor_sessions
 
-cli = AppGroup("editors", help="Manage who can sign in to the admin.")
+cli = CommandGroup("editors", help="Manage who can sign in to the admin.")
 
 
 def require_editor(email: str) -> Editor:

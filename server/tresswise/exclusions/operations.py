@@ -4,6 +4,7 @@ from typing import Any
 from sqlalchemy.dialects.postgresql import insert
 
 from tresswise.accounts.models import User
+from tresswise.accounts.operations import lock_user
 from tresswise.database import db
 from tresswise.errors import InvalidFieldsError
 from tresswise.exclusions.models import Exclusions
@@ -19,6 +20,7 @@ def load_exclusions(user: User) -> dict[str, Any]:
 
 
 def replace_exclusions(user: User, groups: list[str], ingredient_ids: list[uuid.UUID]) -> None:
+    lock_user(user)
     if not get_library().facts_by_id.keys() >= set(ingredient_ids):
         raise InvalidFieldsError({"ingredientIds": ["We couldn't find one of these ingredients."]})
     values = {"groups": sorted(set(groups)), "ingredient_ids": list(dict.fromkeys(ingredient_ids))}

@@ -1,4 +1,5 @@
 from tresswise.accounts.models import User
+from tresswise.accounts.operations import lock_user
 from tresswise.database import db
 from tresswise.errors import ApiError, InvalidFieldsError
 from tresswise.feedback.models import Feedback, FeedbackCategory
@@ -19,6 +20,8 @@ def get_screenshot(user: User | None, url: str) -> MediaFile:
 def submit_feedback(
     user: User | None, category: FeedbackCategory, message: str, screenshot_url: str | None
 ) -> Feedback:
+    if user:
+        lock_user(user)
     screenshot = get_screenshot(user, screenshot_url) if screenshot_url else None
     feedback = Feedback(user=user, category=category, message=message, screenshot=screenshot)
     db.session.add(feedback)

@@ -1,13 +1,11 @@
 from typing import Any
 
-from flask_limiter.util import get_remote_address
-
 from tresswise.api import Blueprint
 from tresswise.auth.decorators import allow_guest, get_optional_user
 from tresswise.database import db
 from tresswise.feedback import operations, schemas
 from tresswise.feedback.models import Feedback
-from tresswise.rate_limits import consume_rate_limit
+from tresswise.rate_limits import consume_rate_limit, get_sender_key
 
 FEEDBACK_LIMIT_PER_SENDER = "10/hour"
 
@@ -21,8 +19,7 @@ blueprint = Blueprint("feedback", __name__, url_prefix="/feedback")
 def submit_feedback(values: dict[str, Any]) -> Feedback:
     """Send feedback to the editors. A screenshot needs an account."""
     user = get_optional_user()
-    sender = str(user.id) if user else get_remote_address()
-    consume_rate_limit(FEEDBACK_LIMIT_PER_SENDER, "feedback_per_sender", sender)
+    consume_rate_limit(FEEDBACK_LIMIT_PER_SENDER, "feedback_per_sender", get_sender_key(user))
     feedback = operations.submit_feedback(user, **values)
     db.session.commit()
     return feedback

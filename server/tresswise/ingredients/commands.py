@@ -1,14 +1,14 @@
 from typing import IO
 
 import click
-from flask.cli import AppGroup
 
+from tresswise.cli import CommandGroup
 from tresswise.database import db
 from tresswise.imports.cosing import import_cosing
 from tresswise.imports.tables import MAX_FILE_BYTES, ImportFileError
 from tresswise.products.tasks import reindex_next_batch
 
-cli = AppGroup("ingredients", help="Extend the ingredient library.")
+cli = CommandGroup("ingredients", help="Extend the ingredient library.")
 
 
 @cli.command("import-cosing")

@@ -2,9 +2,9 @@ import json
 from typing import IO
 
 import click
-from flask.cli import AppGroup
 from marshmallow import ValidationError
 
+from tresswise.cli import CommandGroup
 from tresswise.errors import ApiError, InvalidFieldsError
 from tresswise.ingredients.library import get_library
 from tresswise.labels.schemas import LabelRequestSchema
@@ -13,7 +13,7 @@ from tresswise.matching.context import MatchContext
 from tresswise.matching.schemas import LabelAnalysisSchema
 from tresswise.schemas import ErrorSchema
 
-cli = AppGroup("labels", help="Read ingredient labels.")
+cli = CommandGroup("labels", help="Read ingredient labels.")
 
 
 @cli.command("parse")

@@ -10,6 +10,8 @@ from tresswise.errors import ApiError
 MAX_UPLOAD_BYTES = 3 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 MAX_STORED_SIDE = 2048
+# Bounds the memory of one upload. A larger JPEG is decoded at a reduced scale.
+MAX_DECODED_PIXEL_COUNT = (2 * MAX_STORED_SIDE) ** 2
 JPEG_QUALITY = 90
 # Pillow's JPEG decoder also opens the MPO files that phone cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -51,6 +53,10 @@ def decode_image(content: bytes) -> Image.Image:
     source = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
     # Only the header has been read so far.
     if source.width * source.height > MAX_PIXEL_COUNT:
+        raise ImageTooLargeError
+    scale = MAX_STORED_SIDE / max(source.size)
+    source.draft(None, (max(int(source.width * scale), 1), max(int(source.height * scale), 1)))
+    if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
         raise ImageTooLargeError
     image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     image.thumbnail((MAX_STORED_SIDE, MAX_STORED_SIDE))

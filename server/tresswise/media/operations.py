@@ -76,8 +76,8 @@ def get_readable_media_file(media_id: uuid.UUID, user: User | None, signature: s
         raise NotFoundError
     if media_file.owner_id is None or (user and user.id == media_file.owner_id):
         return media_file
-    owner = db.session.get_one(User, media_file.owner_id)
-    if owner.deletion_requested_at or not is_valid_signature(media_file, signature):
+    owner = db.session.get(User, media_file.owner_id)
+    if not owner or owner.deletion_requested_at or not is_valid_signature(media_file, signature):
         raise NotFoundError
     return media_file
 

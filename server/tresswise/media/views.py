@@ -28,7 +28,7 @@ def raise_body_limit() -> None:
 @blueprint.arguments(schemas.UploadFormSchema, location="form", as_kwargs=True)
 @blueprint.response(201, schemas.UploadedImageSchema)
 def upload_image(file: FileStorage, purpose: str) -> MediaFile:
-    """Store a JPEG, PNG or WebP image of at most 3 MB and 50 megapixels."""
+    """Store an image of at most 3 MB: a JPEG of up to 50 megapixels, or a PNG or WebP of 16."""
     user = get_current_user()
     consume_rate_limit(UPLOAD_LIMIT_PER_USER, "uploads_per_user", str(user.id))
     media_file = operations.store_user_upload(file.read(), MediaPurpose(purpose), user)

@@ -13,11 +13,9 @@ from tresswise.realtime import disconnect_user
 def request_deletion(user: User) -> DeletionRequest:
     """End every session and free the email address now, and start the purge."""
     lock_user(user)
-    if user.deletion_requested_at:
-        return db.session.scalars(sa.select(DeletionRequest).filter_by(user_id=user.id)).one()
-
-    db.session.execute(sa.delete(AuthSession).where(AuthSession.user_id == user.id))
+    # The code goes first: that waits for a sign-in in progress, whose session is then revoked too.
     db.session.execute(sa.delete(SignInCode).where(SignInCode.email == user.email))
+    db.session.execute(sa.delete(AuthSession).where(AuthSession.user_id == user.id))
     disconnect_user(user.id)
     user.email = None
     user.deletion_requested_at = get_utc_now()

@@ -4,8 +4,8 @@ from pathlib import Path
 
 import click
 from flask import current_app
-from flask.cli import AppGroup
 
+from tresswise.cli import CommandGroup
 from tresswise.database import db
 from tresswise.imports.exports import export_csv, export_xlsx
 from tresswise.imports.product_files import read_product_file
@@ -13,7 +13,7 @@ from tresswise.imports.products import Outcome, RowIssue, import_batch, split_ba
 from tresswise.imports.tables import MAX_FILE_BYTES, ImportFileError
 from tresswise.products.tasks import refresh_catalog_statistics
 
-cli = AppGroup("products", help="Import and export the catalogue.")
+cli = CommandGroup("products", help="Import and export the catalogue.")
 
 
 @cli.command("import")

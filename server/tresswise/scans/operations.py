@@ -16,6 +16,7 @@ from tresswise.profiles.operations import (
 )
 from tresswise.scans.analysis.interface import ScanAnalysis, ScanRejectedError
 from tresswise.scans.models import (
+    CHECK_CONFIDENCE_THRESHOLD,
     SCANNED_FEATURES,
     CurlPattern,
     Damage,
@@ -49,6 +50,19 @@ def build_scan(user: User, images: list[MediaFile], analysis: ScanAnalysis) -> H
     )
 
 
+def keep_confirmed_answers(scan: HairScan, previous_scan: HairScan) -> None:
+    """Carry over each of the user's answers that the new scan does not confidently contradict."""
+    scan.confirmed_features = []
+    for name in previous_scan.confirmed_features:
+        answer = getattr(previous_scan, name)
+        # The confidence in a curl pattern covers only its family; the letter is a guess.
+        is_same_family = name == "curl_pattern" and answer[0] == scan.curl_pattern[0]
+        is_unsure = scan.confidence[name] < CHECK_CONFIDENCE_THRESHOLD
+        if is_unsure or is_same_family or answer == getattr(scan, name):
+            setattr(scan, name, answer)
+            scan.confirmed_features.append(name)
+
+
 def find_scan_by_key(user: User, idempotency_key: uuid.UUID) -> HairScan | None:
     return db.session.scalar(
         sa.select(HairScan).filter_by(user_id=user.id, idempotency_key=idempotency_key)
@@ -66,6 +80,8 @@ def create_scan(user: User, photo_urls: list[str], idempotency_key: uuid.UUID | 
         return existing_scan
     scan = build_scan(user, images, analysis)
     scan.idempotency_key = idempotency_key
+    if profile := get_current_profile(user):
+        keep_confirmed_answers(scan, profile.scan)
     db.session.add(scan)
     db.session.flush()
     add_scan_version(user, scan)
@@ -80,7 +96,8 @@ def get_owned_scan(user: User, scan_id: uuid.UUID) -> HairScan:
 
 
 def is_current_scan(scan: HairScan) -> bool:
-    profile = get_current_profile(db.session.get_one(User, scan.user_id))
+    user = db.session.get(User, scan.user_id)
+    profile = get_current_profile(user) if user else None
     return profile is not None and profile.scan_id == scan.id
 
 

@@ -1,4 +1,4 @@
-from marshmallow import EXCLUDE, fields, validate
+from marshmallow import fields, validate
 
 from tresswise.media.schemas import ImageSchema
 from tresswise.scans.models import CurlPattern, Damage, Thickness
@@ -18,9 +18,6 @@ class ScanCreationSchema(RequestSchema):
 
 
 class ScanCreationHeadersSchema(RequestSchema):
-    class Meta:
-        unknown = EXCLUDE
-
     idempotency_key = fields.UUID(
         data_key="Idempotency-Key",
         load_default=None,

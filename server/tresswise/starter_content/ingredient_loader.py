@@ -10,6 +10,7 @@ from typing import Any
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
+from tresswise.audit.models import AuditEntry
 from tresswise.database import db
 from tresswise.ingredients.models import Ingredient, IngredientAlias, IngredientClass
 from tresswise.ingredients.operations import publish_library_change
@@ -57,31 +58,53 @@ def convert_ingredient_row(row: dict[str, str], class_ids: dict[str, uuid.UUID])
     }
 
 
-def load_ingredients() -> None:
-    """Change no existing row, and add aliases only to new ingredients, so edits survive."""
-    paths = sorted((STARTER_CONTENT_DIRECTORY / "ingredients").glob("*.csv"))
-    rows = [row for path in paths for row in read_csv_rows(path)]
-    class_ids = load_classes()
-
+def insert_missing_ingredients(values: list[dict[str, Any]]) -> dict[str, uuid.UUID]:
+    """Return the ID of each new ingredient by its INCI name."""
     inserted_rows = db.session.execute(
         insert(Ingredient)
         .on_conflict_do_nothing()
         .returning(Ingredient.inci_name, Ingredient.id)
         .execution_options(render_nulls=True),
-        [convert_ingredient_row(row, class_ids) for row in rows],
+        values,
     )
-    new_ids = dict(inserted_rows.tuples().all())
-    if not new_ids:
-        return
+    return dict(inserted_rows.tuples().all())
 
+
+def rate_unrated_ingredients(values: list[dict[str, Any]]) -> dict[str, uuid.UUID]:
+    """Fill in the "Not rated" rows that no editor has touched, such as those from CosIng."""
+    rated_values = {row["inci_name"]: row for row in values if row["safety_score"]}
+    is_edited = sa.exists().where(AuditEntry.subject_id == sa.cast(Ingredient.id, sa.Text))
+    query = sa.select(Ingredient.inci_name, Ingredient.id).where(
+        Ingredient.inci_name.in_(rated_values), Ingredient.safety_score.is_(None), ~is_edited
+    )
+    ids = dict(db.session.execute(query).tuples().all())
+    if ids:
+        changes = [{**rated_values[inci_name], "id": ids[inci_name]} for inci_name in ids]
+        db.session.execute(sa.update(Ingredient), changes)
+    return ids
+
+
+def insert_aliases(rows: list[dict[str, str]], ingredient_ids: dict[str, uuid.UUID]) -> None:
     aliases = [(alias, row["inci_name"]) for row in rows for alias in split_cell(row["aliases"])]
     for row in read_csv_rows(STARTER_CONTENT_DIRECTORY / "label_aliases.csv"):
         aliases.append((row["alias"], row["inci_name"]))
-    alias_values = [
-        {"name": alias, "ingredient_id": new_ids[inci_name]}
+    values = [
+        {"name": alias, "ingredient_id": ingredient_ids[inci_name]}
         for alias, inci_name in aliases
-        if inci_name in new_ids
+        if inci_name in ingredient_ids
     ]
-    if alias_values:
-        db.session.execute(insert(IngredientAlias).on_conflict_do_nothing(), alias_values)
-    publish_library_change(has_new_names=True)
+    if values:
+        db.session.execute(insert(IngredientAlias).on_conflict_do_nothing(), values)
+
+
+def load_ingredients() -> None:
+    """Only new and newly rated ingredients get aliases, so an editor's removal of one survives."""
+    paths = sorted((STARTER_CONTENT_DIRECTORY / "ingredients").glob("*.csv"))
+    rows = [row for path in paths for row in read_csv_rows(path)]
+    class_ids = load_classes()
+    values = [convert_ingredient_row(row, class_ids) for row in rows]
+
+    changed_ids = rate_unrated_ingredients(values) | insert_missing_ingredients(values)
+    if changed_ids:
+        insert_aliases(rows, changed_ids)
+        publish_library_change(changed_ids.values(), has_new_names=True)
