@@ -70,14 +70,7 @@ async function persistGroup(cacheGroup, queryClient, deviceServices, buster) {
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   }).catch(() => {});
 
-  const unsubscribe = queryCache.subscribe(({ type, action, query }) => {
-    const hasChanged = type === 'removed' || action?.type === 'success';
-    if (!hasChanged || !isPersisted(query)) {
-      return;
-    }
-    if (type === 'updated') {
-      removeOldestQueries(queryCache, isPersisted, maxQueryCount);
-    }
+  function save() {
     persistQueryClientSave({
       queryClient,
       persister,
@@ -87,9 +80,20 @@ async function persistGroup(cacheGroup, queryClient, deviceServices, buster) {
         shouldDehydrateMutation: () => false,
       },
     });
+  }
+
+  const unsubscribe = queryCache.subscribe(({ type, action, query }) => {
+    const hasChanged = type === 'removed' || action?.type === 'success';
+    if (!hasChanged || !isPersisted(query)) {
+      return;
+    }
+    if (type === 'updated') {
+      removeOldestQueries(queryCache, isPersisted, maxQueryCount);
+    }
+    save();
   });
 
-  return { unsubscribe, removeStoredData: persister.removeClient };
+  return { save, unsubscribe, removeStoredData: persister.removeClient };
 }
 
 /**
@@ -109,6 +113,10 @@ export async function startQueryPersistence({
   );
 
   return {
+    save() {
+      groups.forEach(group => group.save());
+    },
+
     /** Stops storing, discards pending writes and deletes what is stored. */
     async destroy() {
       groups.forEach(group => group.unsubscribe());

@@ -1,30 +1,43 @@
 import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from './apiClient';
+import { isMatchQuery } from './matchQueries';
 import { createQueryClient } from './queryClient';
 import { startQueryPersistence } from './queryPersistence';
 
 const ONBOARDING_KEY = 'hasCompletedOnboarding';
+const MAX_READ_ATTEMPT_COUNT = 3;
+const READ_RETRY_DELAY_MS = 200;
 
 function createCredentials(accountId, { accessToken, refreshToken }) {
   return { accountId, accessToken, refreshToken, refreshKey: randomUUID() };
 }
 
-async function loadStoredState({ keyValueStorage, tokenStore }) {
-  try {
-    if (!(await keyValueStorage.getItem(ONBOARDING_KEY))) {
-      // The iOS keychain outlives an uninstall; a new install starts signed out.
-      await tokenStore.clear();
-      return { hasCompletedOnboarding: false, credentials: null };
-    }
-    return {
-      hasCompletedOnboarding: true,
-      credentials: await tokenStore.load(),
-    };
-  } catch (error) {
-    console.warn('The stored session is unreadable.', error);
+async function readStoredState({ keyValueStorage, tokenStore }) {
+  if (!(await keyValueStorage.getItem(ONBOARDING_KEY))) {
+    // The iOS keychain outlives an uninstall; a new install starts signed out.
+    await tokenStore.clear();
     return { hasCompletedOnboarding: false, credentials: null };
   }
+  return { hasCompletedOnboarding: true, credentials: await tokenStore.load() };
+}
+
+/** Resolves to null if storage keeps failing, as a busy Android keystore can. */
+async function loadStoredState(deviceServices) {
+  for (let attempt = 1; attempt <= MAX_READ_ATTEMPT_COUNT; attempt++) {
+    try {
+      return await readStoredState(deviceServices);
+    } catch (error) {
+      console.warn('The stored session is unreadable.', error);
+      await new Promise(resolve => setTimeout(resolve, READ_RETRY_DELAY_MS));
+    }
+  }
+  return null;
+}
+
+/** What a guest fetched has no matches in it, but an article is the same for all. */
+function isAccountDependent(query) {
+  return query.meta?.cacheGroup !== 'articles' || isMatchQuery(query);
 }
 
 /**
@@ -36,8 +49,9 @@ async function loadStoredState({ keyValueStorage, tokenStore }) {
  */
 export async function openSession(deviceServices, onSessionExpired) {
   const { apiUrl, tokenStore, keyValueStorage } = deviceServices;
-  let { credentials, hasCompletedOnboarding } =
-    await loadStoredState(deviceServices);
+  const storedState = await loadStoredState(deviceServices);
+  let credentials = storedState?.credentials ?? null;
+  let hasCompletedOnboarding = storedState?.hasCompletedOnboarding ?? false;
 
   const queryClient = createQueryClient();
   const startPersistence = () =>
@@ -46,7 +60,8 @@ export async function openSession(deviceServices, onSessionExpired) {
       deviceServices,
       accountId: credentials?.accountId,
     });
-  let persistence = await startPersistence();
+  // While its owner is unknown, the stored cache is left for the next launch.
+  let persistence = storedState && (await startPersistence());
 
   const api = createApiClient({
     apiUrl,
@@ -59,7 +74,10 @@ export async function openSession(deviceServices, onSessionExpired) {
     // The user may have signed out while the refresh was in flight.
     if (credentials) {
       credentials = createCredentials(credentials.accountId, tokens);
-      await tokenStore.save(credentials);
+      // The stored token and its key can repeat this refresh at the next launch.
+      await tokenStore
+        .save(credentials)
+        .catch(error => console.warn('Saving the tokens failed.', error));
     }
   }
 
@@ -72,11 +90,11 @@ export async function openSession(deviceServices, onSessionExpired) {
     const newCredentials = createCredentials(user.id, tokens);
     await completeOnboarding();
     await tokenStore.save(newCredentials);
-    await persistence.destroy();
+    await persistence?.destroy();
     credentials = newCredentials;
     persistence = await startPersistence();
-    // What a guest fetched has no matches in it.
-    queryClient.resetQueries();
+    queryClient.resetQueries({ predicate: isAccountDependent });
+    persistence.save();
   }
 
   async function end() {
@@ -87,7 +105,7 @@ export async function openSession(deviceServices, onSessionExpired) {
     credentials = null;
     const results = await Promise.allSettled([
       tokenStore.clear(),
-      persistence.destroy(),
+      persistence?.destroy(),
       deviceServices.clearLocalMedia(),
     ]);
     queryClient.clear();

@@ -1,7 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { createSignInReplies, enterCode, requestCode } from '../signIn/support';
 import { replyNever, replyWithError } from '../support/mockApi';
-import { renderApp, setNetworkConnected } from '../support/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  setNetworkConnected,
+} from '../support/renderApp';
 
 const buildArticle = overrides => ({
   id: 'article-1',
@@ -130,6 +136,26 @@ describe('reader', () => {
 
     expect(screen.getByText('Divide first.')).toBeOnTheScreen();
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  });
+
+  test("a guest's article is still saved after sign-in", async () => {
+    const { deviceServices, user } = await renderApp('/articles/article-1', {
+      isGuest: true,
+      replies: {
+        ...createSignInReplies(),
+        'GET /articles/:id': buildArticle(),
+      },
+    });
+    await screen.findByText('Divide first.');
+    act(() => router.replace('/sign-in'));
+    await requestCode(user);
+    await enterCode();
+    await advanceTime(2000);
+    screen.unmount();
+
+    await renderApp('/articles/article-1', { deviceServices, isOffline: true });
+
+    expect(await screen.findByText('Divide first.')).toBeOnTheScreen();
   });
 
   test('an unpublished article leads back to the list', async () => {

@@ -112,6 +112,41 @@ describe('offline', () => {
   });
 });
 
+describe('an unreadable secure store', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterEach(() => console.warn.mockRestore());
+
+  async function renderColdStart(deviceServices) {
+    screen.unmount();
+    await renderNotes({ deviceServices, isOffline: true });
+    await advanceTime(2000);
+  }
+
+  test('is read again at once', async () => {
+    const { deviceServices } = await renderSavedNotes();
+    jest
+      .spyOn(deviceServices.tokenStore, 'load')
+      .mockRejectedValueOnce(new Error('Keystore busy'));
+
+    await renderColdStart(deviceServices);
+
+    expect(screen.getByText('Signed in')).toBeOnTheScreen();
+  });
+
+  test('leaves the session and its cache for the next launch', async () => {
+    const { deviceServices } = await renderSavedNotes();
+    const load = jest
+      .spyOn(deviceServices.tokenStore, 'load')
+      .mockRejectedValue(new Error('Keystore busy'));
+    await renderColdStart(deviceServices);
+    load.mockRestore();
+
+    await renderColdStart(deviceServices);
+
+    expect(screen.getByText('Curl pattern 3B')).toBeOnTheScreen();
+  });
+});
+
 describe('token refresh', () => {
   test('stores the new tokens with a new idempotency key', async () => {
     const { deviceServices } = await renderNotes({
