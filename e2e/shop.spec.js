@@ -75,13 +75,13 @@ test('a shopper buys a product for a new address', async ({
   await getButton(page, 'Cart, 1 item').click();
   await getButton(page, 'Checkout').click();
   await page.getByText('Add a delivery address').click();
-  await getButton(page, 'Country').click();
+  await getButton(page, 'Country: Choose').click();
   await page.getByRole('searchbox').fill('usa');
   await page.getByRole('radio', { name: 'United States' }).click();
   await page.getByLabel('Full name').fill('李 Amara');
   await page.getByLabel('Street address').fill('1 Fern Street');
   await page.getByLabel('City').fill('Oakland');
-  await getButton(page, 'State').click();
+  await getButton(page, 'State: Choose').click();
   await page.getByRole('radio', { name: 'California' }).click();
   await page.getByLabel('ZIP code').fill(' 94 607');
   await getButton(page, 'Save address').click();

@@ -4,8 +4,8 @@ import { decode } from 'jpeg-js';
 import { CHECK_SIDE_PIXELS, findPhotoProblem } from '../utils/photoQuality';
 
 /**
- * Android scales without filtering, so a single large step would turn sensor
- * noise into false detail. Steps of at most one half average every pixel.
+ * Android scales bilinearly, so a single large step would skip pixels and turn
+ * sensor noise into false detail. Steps of at most one half average every pixel.
  */
 function shrinkInSteps(context, { width, height }) {
   const dimension = width >= height ? 'width' : 'height';

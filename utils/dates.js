@@ -42,6 +42,12 @@ export function formatDateTime(isoText) {
   return dateTimeFormat.format(parseIsoDate(isoText));
 }
 
+/** Formats a countdown as in "4:05". */
+export function formatDuration(totalSeconds) {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}
+
 export function formatTime(isoText) {
   return parseIsoDate(isoText).toLocaleTimeString(LOCALE, {
     hour: '2-digit',

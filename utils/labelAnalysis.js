@@ -1,4 +1,4 @@
-import { formatList } from './productText';
+import { formatList } from './formatText';
 import { getSafetyBand, NOT_RATED_BAND, SAFETY_BANDS } from './safetyBands';
 
 const MATCH_LEVELS = [

@@ -1,15 +1,4 @@
-import { LOCALE } from '../config/locale';
 import { formatMoney } from './formatMoney';
-
-export function formatCount(count, noun, pluralNoun = `${noun}s`) {
-  return `${count.toLocaleString(LOCALE)} ${count === 1 ? noun : pluralNoun}`;
-}
-
-/** Joins words as in "a, b and c". */
-export function formatList(words) {
-  if (words.length <= 1) return words.join('');
-  return `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
-}
 
 export function formatProductPrice({ priceMinor, currency }) {
   return priceMinor === null

@@ -1,5 +1,5 @@
 import { formatDate } from './dates';
-import { formatCount } from './formatCount';
+import { formatCount, formatList } from './formatText';
 import { getCategoryLabel } from './productCategories';
 
 export const SHELF_STATUS_OPTIONS = [
@@ -49,6 +49,6 @@ export function describeFinishFirst(items) {
   const names = items.map(({ product }) =>
     getCategoryLabel(product.category).toLowerCase()
   );
-  const nameList = `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-  return `You still have ${nameList}—finish them first`;
+
+  return `You still have ${formatList(names)}—finish them first`;
 }

@@ -1,19 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useStyles } from '../../hooks/useStyles';
-import { radii, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { playSelectionHaptic } from '../../utils/haptics';
-import {
-  Divider,
-  FieldError,
-  Icon,
-  SearchField,
-  Sheet,
-  Text,
-  Touchable,
-} from '../ui';
+import { SelectField } from '../forms/SelectField';
+import { Divider, Icon, SearchField, Sheet, Text, Touchable } from '../ui';
 import { searchOptions } from './searchOptions';
 
 /** Picks the `code` of one of many `{ code, name, note, keywords }` options in a searchable sheet. */
@@ -25,14 +17,8 @@ export function PickerField({
   error,
   isOptional = false,
 }) {
-  const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const selectedName = options.find(option => option.code === value)?.name;
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   function selectOption(code) {
     playSelectionHaptic();
@@ -41,26 +27,15 @@ export function PickerField({
   }
 
   return (
-    <View style={styles.field}>
-      <View style={styles.labelRow}>
-        <Text variant='label'>{label}</Text>
-        {isOptional && <Text variant='caption'>Optional</Text>}
-      </View>
-      <Touchable
-        aria-label={selectedName ? `${label}: ${selectedName}` : label}
-        accessibilityHint={error}
-        onPress={openSheet}
-        style={[styles.control, error && styles.invalid]}
-      >
-        <Text
-          color={selectedName ? 'contentPrimary' : 'contentTertiary'}
-          style={styles.fill}
-        >
-          {selectedName ?? 'Choose'}
-        </Text>
-        <Icon name='chevron-down' size={18} color='contentTertiary' />
-      </Touchable>
-      <FieldError message={error} />
+    <SelectField
+      label={label}
+      valueText={selectedName}
+      placeholder='Choose'
+      icon='chevron-down'
+      error={error}
+      isOptional={isOptional}
+      onPress={() => setIsOpen(true)}
+    >
       {isOpen && (
         <Sheet
           isVisible
@@ -79,12 +54,11 @@ export function PickerField({
           />
         </Sheet>
       )}
-    </View>
+    </SelectField>
   );
 }
 
 function OptionList({ options, value, onSelect }) {
-  const styles = useStyles(createStyles);
   const [searchText, setSearchText] = useState('');
 
   return (
@@ -131,22 +105,7 @@ function OptionList({ options, value, onSelect }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
-  field: { gap: spacing.inline },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  control: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.cardGap,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.borderControl,
-    backgroundColor: colors.surfaceInset,
-  },
-  invalid: { borderColor: colors.statusCritical },
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   option: {
     minHeight: sizes.control,

@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatCount } from '../../utils/productText';
+import { formatCount } from '../../utils/formatText';
 import { Card, Divider, Section } from '../ui';
 import { IngredientRow } from './IngredientRow';
 import { SafetySummary } from './SafetySummary';

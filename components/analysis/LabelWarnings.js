@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
+import { formatCount, formatList } from '../../utils/formatText';
 import { listIngredientNames } from '../../utils/labelAnalysis';
-import { formatCount, formatList } from '../../utils/productText';
 import { Notice } from '../ui';
 
 export function LabelWarnings({ analysis }) {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { formatList } from '../../utils/productText';
+import { formatList } from '../../utils/formatText';
+import { TEST_TYPES } from '../../utils/hairFeatures';
 import { Notice } from '../ui';
 
-const TEST_TYPES = ['porosity', 'elasticity', 'density'];
 const FEATURE_NAMES = { curl: 'curl pattern', treated: 'treatment history' };
 
 export function LowerConfidenceNotice({ analysis }) {

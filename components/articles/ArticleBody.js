@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { Renderer, useMarkdown } from 'react-native-marked';
 
-import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing, typography } from '../../theme';
-import { showErrorToast } from '../ui';
 
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
@@ -83,14 +82,10 @@ function createMarkdownStyles(colors) {
 
 export function ArticleBody({ markdown }) {
   const { colors } = useTheme();
-  const { openBrowserSheet } = useDeviceServices();
+  const openLink = useOpenLink();
   const options = useMemo(
     () => ({
-      renderer: new ArticleRenderer(url =>
-        openBrowserSheet(url).catch(() =>
-          showErrorToast({ message: "We couldn't open that link." })
-        )
-      ),
+      renderer: new ArticleRenderer(openLink),
       styles: createMarkdownStyles(colors),
       theme: {
         colors: {
@@ -101,7 +96,7 @@ export function ArticleBody({ markdown }) {
         },
       },
     }),
-    [colors, openBrowserSheet]
+    [colors, openLink]
   );
 
   return <View>{useMarkdown(markdown, options)}</View>;

@@ -34,7 +34,7 @@ export function ArticleScreen() {
           title='This article has gone'
           message='It is no longer published.'
           actionLabel='Browse articles'
-          onActionPress={() => router.navigate('/articles')}
+          onActionPress={() => router.dismissTo('/articles')}
         />
       ) : (
         <QueryView query={query} skeleton={<ArticleSkeleton />}>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useCart } from '../../hooks/useCart';
-import { formatCount } from '../../utils/productText';
+import { formatCount } from '../../utils/formatText';
 import { HeaderButton } from '../ui';
 
 export function CartButton() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatCount } from '../../utils/productText';
+import { formatCount } from '../../utils/formatText';
 import { Text } from '../ui';
 
 export function CatalogSummary({ catalog, isUpdating }) {
@@ -10,8 +10,8 @@ export function CatalogSummary({ catalog, isUpdating }) {
   const summary = correctedSearch ? `${count} for “${correctedSearch}”` : count;
 
   return (
-    <View style={styles.summary}>
-      <Text variant='label' aria-live='polite' style={styles.count}>
+    <View aria-live='polite' style={styles.summary}>
+      <Text variant='label' style={styles.count}>
         {isUpdating ? 'Searching…' : summary}
       </Text>
       <Text variant='caption'>

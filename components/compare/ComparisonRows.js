@@ -1,16 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { formatList } from '../../utils/formatText';
 import {
   describeJourneyDeduction,
   findLowestRatedEntry,
   listIngredientNames,
 } from '../../utils/labelAnalysis';
-import {
-  formatList,
-  formatProductPrice,
-  isSoldOut,
-} from '../../utils/productText';
+import { formatProductPrice, isSoldOut } from '../../utils/productText';
 import { getSafetyBand } from '../../utils/safetyBands';
 import { JourneyBadge } from '../analysis/JourneyBadge';
 import { MatchAccessButton } from '../analysis/MatchAccessButton';

@@ -5,7 +5,7 @@ import { useCatalog } from '../../hooks/useProducts';
 import { spacing } from '../../theme';
 import { getCategoryPluralLabel } from '../../utils/productCategories';
 import { formatProductPrice } from '../../utils/productText';
-import { ProductRow } from '../products/ProductRow';
+import { ProductMatchRow } from '../products/ProductMatchRow';
 import {
   Card,
   DebouncedSearchField,
@@ -14,7 +14,6 @@ import {
   PageHeading,
   SkeletonList,
 } from '../ui';
-import { MatchRing } from '../visuals';
 
 /** Suggests products of the same category; a search covers the whole catalog. */
 export function ProductPicker({ product, onSelect }) {
@@ -27,17 +26,10 @@ export function ProductPicker({ product, onSelect }) {
   function renderCandidate({ item }) {
     return (
       <Card onPress={() => onSelect(item)} style={styles.card}>
-        <ProductRow
+        <ProductMatchRow
           product={item}
+          imageSize={64}
           subtitle={formatProductPrice(item)}
-          trailing={
-            item.match && (
-              <MatchRing
-                score={item.match.score}
-                isLowerConfidence={item.match.isLowerConfidence}
-              />
-            )
-          }
           onPress={null}
         />
       </Card>

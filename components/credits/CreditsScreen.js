@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useDeviceServices } from '../../contexts/DeviceServicesContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { sizes, spacing } from '../../theme';
 import {
   Card,
@@ -8,26 +8,19 @@ import {
   PageHeading,
   Screen,
   Section,
-  showErrorToast,
   Text,
   Touchable,
 } from '../ui';
 import { CREDIT_SECTIONS } from './creditSections';
 
 function CreditLink({ label, url }) {
-  const { openBrowserSheet } = useDeviceServices();
-
-  function openLink() {
-    openBrowserSheet(url).catch(() =>
-      showErrorToast({ message: "We couldn't open that link." })
-    );
-  }
+  const openLink = useOpenLink();
 
   return (
     <Touchable
       role='link'
       aria-label={label}
-      onPress={openLink}
+      onPress={() => openLink(url)}
       style={styles.link}
     >
       <Text variant='label' color='contentAccent' style={styles.linkLabel}>

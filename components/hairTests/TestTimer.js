@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
+import { formatDuration } from '../../utils/dates';
 import { Button, Card, Icon, Text } from '../ui';
 import { ProgressRing } from '../visuals';
 
-function formatDuration(totalSeconds) {
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
-}
+const FINISHED_MESSAGE = "Time's up. Pick your answer below.";
 
 export function TestTimer({ countdown, hint }) {
   const { durationSeconds, remainingSeconds, isRunning, isFinished } =
     countdown;
   const remainingTime = formatDuration(remainingSeconds);
   const hasStarted = isRunning || isFinished;
+  useAnnouncement(isFinished && FINISHED_MESSAGE);
 
   return (
     <Card style={styles.card}>
@@ -35,9 +35,9 @@ export function TestTimer({ countdown, hint }) {
           </Text>
         )}
       </ProgressRing>
-      <View style={styles.controls}>
-        <Text variant={isFinished ? 'label' : 'caption'} aria-live='polite'>
-          {isFinished ? "Time's up. Pick your answer below." : hint}
+      <View aria-live='polite' style={styles.controls}>
+        <Text variant={isFinished ? 'label' : 'caption'}>
+          {isFinished ? FINISHED_MESSAGE : hint}
         </Text>
         <Button
           label={hasStarted ? 'Reset timer' : 'Start timer'}

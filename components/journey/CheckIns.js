@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatCount } from '../../utils/formatCount';
+import { formatCount } from '../../utils/formatText';
 import { Button, Card, IconTile, Section, Text } from '../ui';
 import { CheckInSheet } from './CheckInSheet';
 import { CheckInTimeline } from './CheckInTimeline';

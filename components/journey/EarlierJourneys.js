@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/formatCount';
+import { formatCount } from '../../utils/formatText';
 import { Icon, Row, RowGroup, Section } from '../ui';
 import { CheckInSheet } from './CheckInSheet';
 import { CheckInTimeline } from './CheckInTimeline';

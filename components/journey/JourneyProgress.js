@@ -2,11 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/formatCount';
+import { formatCount } from '../../utils/formatText';
 import { Text } from '../ui';
-import { JourneyRing } from '../visuals';
-
-const JOURNEY_DAY_COUNT = 90;
+import { JOURNEY_DAYS, JourneyRing } from '../visuals';
 
 function describeJourney({ status, dayCount, startedAt, completedAt }) {
   if (status === 'paused') {
@@ -23,7 +21,7 @@ function describeJourney({ status, dayCount, startedAt, completedAt }) {
   }
   return {
     title: dayCount === 0 ? 'Your Journey starts today' : 'Your Journey',
-    message: `Started ${formatDate(startedAt)} · ${formatCount(JOURNEY_DAY_COUNT - dayCount, 'day')} to go`,
+    message: `Started ${formatDate(startedAt)} · ${formatCount(JOURNEY_DAYS - dayCount, 'day')} to go`,
   };
 }
 
@@ -49,7 +47,7 @@ export function JourneyProgress({ journey }) {
           {dayCount}
         </Text>
         <Text variant='caption' allowFontScaling={false}>
-          {`of ${JOURNEY_DAY_COUNT}`}
+          {`of ${JOURNEY_DAYS}`}
         </Text>
       </JourneyRing>
       <Text variant='title' role='heading' align='center' style={styles.title}>

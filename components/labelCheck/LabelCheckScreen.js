@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useLabelAnalysis } from '../../hooks/useLabelAnalysis';
 import { hasRecognizedEntry } from '../../utils/labelAnalysis';
+import { LeaveDialog } from '../forms/LeaveDialog';
 import { SaveLabelButton } from '../shelf/SaveLabelButton';
 import { FormScreen, Notice, SegmentedControl } from '../ui';
 import { BarcodePanel } from './BarcodePanel';
@@ -82,6 +83,14 @@ export function LabelCheckScreen() {
           onNewLabelPress={startOver}
         />
       )}
+      <LeaveDialog
+        isEnabled={
+          mode === 'paste' && submittedText === null && draftText.trim() !== ''
+        }
+        title='Leave without checking?'
+        message='The ingredient list will be lost.'
+        cancelLabel='Keep editing'
+      />
     </FormScreen>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { formatCount } from '../../utils/productText';
 import { formatMoney } from '../../utils/formatMoney';
+import { formatCount } from '../../utils/formatText';
 import { ProductImage } from '../products/ProductImage';
 import { Badge, Card, Divider, Icon, Text } from '../ui';
 import { STATUS_BADGES } from './orderStatus';

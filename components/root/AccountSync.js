@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
 import { useApi, useAuth } from '../../contexts/AuthContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHairProfile } from '../../hooks/useHairProfile';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRoutine } from '../../hooks/useRoutine';
 import { useShelf } from '../../hooks/useShelf';
 import { useTimeZoneSync } from '../../hooks/useTimeZoneSync';
@@ -23,6 +25,8 @@ export function AccountSync() {
 
   useEffect(() => monitorConnectivity(api), [api]);
   useTimeZoneSync();
+  // Here rather than in OfflineBanner, which every stacked screen renders.
+  useAnnouncement(!useIsOnline() && "You're offline.");
 
   return isSignedIn ? <OfflineQueries /> : null;
 }

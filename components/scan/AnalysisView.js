@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { Button, OfflineBanner, ProgressBar, Text } from '../ui';
 import { CameraFrame } from './CameraFrame';
@@ -39,13 +40,15 @@ export function AnalysisView({ uris, submission }) {
 }
 
 function ProgressPanel({ status, progress }) {
+  useAnnouncement(status);
+
   return (
-    <View style={styles.summary}>
+    <View aria-live='polite' style={styles.summary}>
       <Text variant='title' role='heading' align='center'>
         Reading your hair
       </Text>
       <ProgressBar value={progress} label='Scan progress' />
-      <Text variant='detail' align='center' aria-live='polite'>
+      <Text variant='detail' align='center'>
         {status}
       </Text>
     </View>
@@ -53,6 +56,8 @@ function ProgressPanel({ status, progress }) {
 }
 
 function FailurePanel({ error, onRetry, onBack }) {
+  useAnnouncement(error.message);
+
   return (
     <>
       <View accessible role='alert' style={styles.summary}>

@@ -34,7 +34,8 @@ export function CameraFrame({ background, panel, children }) {
 const createStyles = ({ colors }) => ({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfacePage },
   header: { zIndex: 1, paddingTop: spacing.sm },
-  content: { flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
+  // `zIndex` keeps a child with a negative one in front of the background.
+  content: { flex: 1, zIndex: 0, gap: spacing.sm, paddingVertical: spacing.sm },
   panel: {
     gap: spacing.md,
     padding: spacing.cardGap,

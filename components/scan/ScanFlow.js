@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { pickPhoto } from '../../services/photos';
+import { LeaveDialog } from '../forms/LeaveDialog';
 import { AnalysisView } from './AnalysisView';
 import { CameraUnavailable } from './CameraUnavailable';
 import { CaptureView } from './CaptureView';
-import { DiscardPhotosDialog } from './DiscardPhotosDialog';
 import { RetakeSheet } from './RetakeSheet';
 import { useScanPhotos } from './useScanPhotos';
 import { useScanSubmission } from './useScanSubmission';
@@ -67,7 +67,12 @@ export function ScanFlow({ onScanCreated }) {
           onClose={photos.dismissRejection}
         />
       )}
-      <DiscardPhotosDialog hasPhotos={hasPhotos} />
+      <LeaveDialog
+        isEnabled={hasPhotos}
+        title='Leave this scan?'
+        message="You'll need to take your photos again."
+        cancelLabel='Keep scanning'
+      />
     </ThemeProvider>
   );
 }

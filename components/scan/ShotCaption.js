@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../theme';
 import { Text } from '../ui';
@@ -18,6 +19,8 @@ function getHint(shot, isTaken, photoCount) {
 
 export function ShotCaption({ shot, isTaken, photoCount }) {
   const styles = useStyles(createStyles);
+  const title = isTaken ? 'Sharp and well lit' : shot.title;
+  useAnnouncement(title);
 
   return (
     <View accessible aria-live='polite' style={styles.caption}>
@@ -26,7 +29,7 @@ export function ShotCaption({ shot, isTaken, photoCount }) {
         align='center'
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {isTaken ? 'Sharp and well lit' : shot.title}
+        {title}
       </Text>
       <Text
         variant='caption'

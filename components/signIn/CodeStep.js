@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { spacing } from '../../theme';
 import { playSuccessHaptic, playWarningHaptic } from '../../utils/haptics';
@@ -15,6 +16,7 @@ export function CodeStep({ sentCode, onCodeSent, onSignedIn, onChangeEmail }) {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
   const isVerifying = verifyCode.isPending || verifyCode.isSuccess;
+  useAndroidBackButton(onChangeEmail);
 
   function handleVerified(account) {
     playSuccessHaptic();

@@ -2,12 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes } from '../../theme';
+import { formatDuration } from '../../utils/dates';
 import { Button, Text } from '../ui';
-
-function formatCountdown(totalSeconds) {
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
-}
 
 /** Counts down by the clock, which keeps running while the mail app is open. */
 export function ResendButton({ availableAtMs, isBusy, onPress }) {
@@ -26,7 +22,7 @@ export function ResendButton({ availableAtMs, isBusy, onPress }) {
     return (
       <View style={styles.countdown}>
         <Text color='contentTertiary' align='center' style={styles.digits}>
-          {`Send a new code in ${formatCountdown(remainingSeconds)}`}
+          {`Send a new code in ${formatDuration(remainingSeconds)}`}
         </Text>
       </View>
     );

@@ -1,6 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import { useAuth } from '../../contexts/AuthContext';
 import { leaveSignInFlow } from '../../utils/navigation';
@@ -13,21 +12,6 @@ export function SignInScreen() {
   const [wasAlreadySignedIn] = useState(isSignedIn);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const [sentCode, setSentCode] = useState({ email: '', resendAtMs: 0 });
-
-  // Android's back button returns from the code to the email address.
-  useEffect(() => {
-    if (!isEnteringCode) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        setIsEnteringCode(false);
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [isEnteringCode]);
 
   function handleCodeSent(email, resendAfterSeconds) {
     setSentCode({ email, resendAtMs: Date.now() + resendAfterSeconds * 1000 });

@@ -31,7 +31,10 @@ export function Dialog({
       style={styles.overlay}
     >
       <View style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          contentContainerStyle={styles.content}
+        >
           <Text variant='title' role='heading' align='center'>
             {title}
           </Text>

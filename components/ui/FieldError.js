@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
+
   if (!message) return null;
 
   return (

@@ -48,6 +48,7 @@ export function ListScreen({
           onScroll={handleScroll}
           scrollEventThrottle={16}
           keyboardShouldPersistTaps='handled'
+          keyboardDismissMode='on-drag'
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
           onEndReached={handleEndReached}
@@ -91,7 +92,8 @@ function NextPageStatus({ query }) {
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
-        aria-label='Loading more'
+        accessible
+        accessibilityLabel='Loading more'
         color={colors.contentAccent}
       />
     );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -27,6 +28,8 @@ export function Notice({
 }) {
   const { colors } = useTheme();
   const { content, surface } = tones[tone];
+  const isAlert = tone === 'critical';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[surface] }, style]}>
@@ -34,7 +37,7 @@ export function Notice({
       <View style={styles.body}>
         <View
           accessible
-          role={tone === 'critical' ? 'alert' : undefined}
+          role={isAlert ? 'alert' : undefined}
           aria-live='polite'
           style={styles.texts}
         >

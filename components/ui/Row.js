@@ -88,8 +88,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
       trailing={
         <Switch
           accessible
-          aria-label={rowProps.title}
-          aria-checked={value}
+          // Switch does not translate `aria-label` for the native view.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useHeaderScroll } from '../../hooks/useHeaderScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { sizes, spacing } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { ScreenFrame } from './ScreenFrame';
 
 /** A scrolling page whose header hides on a downward scroll. */
@@ -36,7 +37,7 @@ export function Screen({
 
 /**
  * A page with a fixed header. Its scroll view ends above the action bar, so
- * the system scrolls a focused field into the area that is really visible.
+ * a focused field is scrolled into the area that is really visible.
  */
 export function FormScreen({
   onRefresh,
@@ -62,9 +63,8 @@ export function FormScreen({
             },
           ]}
         >
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps='handled'
+          <FormScrollView
+            scrollRef={scrollRef}
             refreshControl={refreshControl}
             stickyHeaderIndices={stickyHeaderIndices}
             contentContainerStyle={[
@@ -75,7 +75,7 @@ export function FormScreen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       )}
     </ScreenFrame>

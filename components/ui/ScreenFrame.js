@@ -63,6 +63,11 @@ export function ScreenFrame({
     outputRange: [0, 1],
   });
   const bottomBarHeight = isTabScreen ? sizes.tabBar : 0;
+  const bottomStripHeight = bottomOffset + radii.sheet;
+  // The keyboard covers the bottom safe area, and a tab bar with its strip.
+  const keyboardOffset = isTabScreen
+    ? -bottomStripHeight
+    : sizes.barInset - bottomOffset;
   const contentPadding = {
     paddingTop: topBarsHeight + spacing.cardGap,
     paddingBottom:
@@ -72,7 +77,11 @@ export function ScreenFrame({
   };
 
   return (
-    <KeyboardAvoidingView behavior='padding' style={styles.page}>
+    <KeyboardAvoidingView
+      behavior='padding'
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.page}
+    >
       <View style={[styles.viewport, { marginTop: statusBarHeight }]}>
         <Animated.View
           style={[styles.topBars, { transform: [{ translateY }] }]}
@@ -100,9 +109,7 @@ export function ScreenFrame({
         </Animated.View>
         {children(contentPadding)}
         {(isTabScreen || Boolean(actionBar)) && (
-          <View
-            style={[styles.bottomStrip, { height: bottomOffset + radii.sheet }]}
-          />
+          <View style={[styles.bottomStrip, { height: bottomStripHeight }]} />
         )}
         {actionBar ? (
           <FloatingBar

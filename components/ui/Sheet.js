@@ -1,9 +1,11 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBarBottomOffset } from '../../hooks/useBarBottomOffset';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, sizes, spacing } from '../../theme';
 import { FadeIn } from './FadeIn';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -11,6 +13,7 @@ import { Text } from './Text';
 /** With `isScrollable` false the sheet takes its full height, for a list. */
 export function Sheet({
   isVisible,
+  isInline,
   title,
   onClose,
   footer,
@@ -19,9 +22,17 @@ export function Sheet({
 }) {
   const styles = useStyles(createStyles);
   const marginBottom = useBarBottomOffset();
+  const paddingTop = useSafeAreaInsets().top + sizes.barInset;
 
   return (
-    <Overlay isVisible={isVisible} onDismiss={onClose} style={styles.overlay}>
+    <Overlay
+      isVisible={isVisible}
+      isInline={isInline}
+      onDismiss={onClose}
+      // The keyboard covers the bottom safe area.
+      keyboardOffset={sizes.barInset - marginBottom}
+      style={[styles.overlay, { paddingTop }]}
+    >
       <FadeIn
         style={[styles.sheet, !isScrollable && styles.fill, { marginBottom }]}
       >
@@ -32,12 +43,9 @@ export function Sheet({
           <IconButton icon='close' label='Close' onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps='handled'
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
@@ -50,7 +58,8 @@ export function Sheet({
 const createStyles = ({ colors }) => ({
   overlay: { justifyContent: 'flex-end' },
   sheet: {
-    maxHeight: '86%',
+    flexShrink: 1,
+    maxHeight: '92%',
     marginHorizontal: sizes.barInset,
     borderRadius: radii.sheet,
     backgroundColor: colors.surfaceRaised,

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme';
@@ -21,6 +21,7 @@ export function Stepper({
   function changeValue(nextValue) {
     playSelectionHaptic();
     onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${nextValue}${unit}`);
   }
 
   return (
@@ -36,7 +37,7 @@ export function Stepper({
         variant='bodyStrong'
         align='center'
         aria-label={`${label}: ${value}${unit}`}
-        aria-live='polite'
+
         style={styles.value}
       >
         {`${value}${unit}`}

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { useBarBottomOffset } from '../../hooks/useBarBottomOffset';
@@ -12,18 +13,23 @@ const ERROR_VISIBILITY_MS = 4000;
 // The height of an action bar with two rows of buttons.
 const BAR_CLEARANCE = 132;
 
+function presentToast(options) {
+  // The library lifts a toast above the keyboard on iOS only.
+  const isUnderKeyboard = Platform.OS === 'android' && Keyboard.isVisible();
+  Toast.show({ ...options, position: isUnderKeyboard ? 'top' : 'bottom' });
+  AccessibilityInfo.announceForAccessibility(options.text1);
+}
+
 export function showToast(message) {
-  Toast.show({ type: 'success', text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  presentToast({ type: 'success', text1: message });
 }
 
 export function showErrorToast({ message }) {
-  Toast.show({
+  presentToast({
     type: 'error',
     text1: message,
     visibilityTime: ERROR_VISIBILITY_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 function ToastMessage({ icon, message }) {
@@ -50,7 +56,7 @@ export function ToastHost() {
   return (
     <Toast
       config={toastConfig}
-      position='bottom'
+      topOffset={useSafeAreaInsets().top + spacing.sm}
       bottomOffset={useBarBottomOffset() + BAR_CLEARANCE}
       visibilityTime={VISIBILITY_MS}
     />

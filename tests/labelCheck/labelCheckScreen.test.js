@@ -139,6 +139,16 @@ describe('by pasted label', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leaving with unchecked text asks first', async () => {
+    const { user } = await renderLabelCheck();
+    await user.press(screen.getByRole('tab', { name: 'Paste label' }));
+    fireEvent.changeText(screen.getByLabelText('Ingredient list'), 'Aqua');
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(screen.getByText('Leave without checking?')).toBeOnTheScreen();
+  });
+
   test('Edit returns to the pasted text', async () => {
     const { user } = await renderLabelCheck();
     await submitLabel(user, 'Aqua, Glycerin');

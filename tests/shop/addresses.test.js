@@ -64,7 +64,7 @@ test("changing the country sends only that country's fields", async () => {
   await user.type(screen.getByRole('searchbox'), 'hong');
   await user.press(await screen.findByRole('radio', { name: 'Hong Kong' }));
   await user.clear(await screen.findByLabelText('District'));
-  await user.press(await findButton('Area'));
+  await user.press(await findButton('Area: Choose'));
   await user.press(await screen.findByRole('radio', { name: 'Kowloon' }));
   await user.press(await findButton('Save address'));
 
