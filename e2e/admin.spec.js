@@ -35,17 +35,16 @@ test("shipping an order moves the app's timeline", async ({
 }) => {
   const order = await createPaidOrder(shopper.api);
   await page.goto(`/orders/${order.id}`);
-  const shippingStep = page
-    .getByRole('listitem')
-    .filter({ hasText: 'On its way' });
-  await expect(shippingStep).toContainText('Next');
+  const timeline = page.getByRole('list', { name: 'Order timeline' });
+  await expect(timeline).toContainText('Payment received');
+  await expect(timeline).not.toContainText('On its way');
 
   await adminPage.getByRole('link', { name: 'Orders', exact: true }).click();
   await adminPage.getByRole('link', { name: order.number }).click();
   await adminPage.getByLabel('Tracking number').fill('RM123456789GB');
   await adminPage.getByRole('button', { name: 'Mark shipped' }).click();
 
-  await expect(shippingStep).toContainText(/\d\d:\d\d/);
+  await expect(timeline).toContainText('On its way');
   await expect(page.getByText('RM123456789GB')).toBeVisible();
 });
 

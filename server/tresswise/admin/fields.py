@@ -4,17 +4,16 @@ import enum
 import re
 from collections.abc import Iterable
 from datetime import UTC, date, datetime
-from decimal import Decimal
 from typing import Any
 
 import wtforms
-from babel.numbers import get_currency_precision
 from wtforms import ValidationError, widgets
 from wtforms.validators import DataRequired, InputRequired, NumberRange, Optional
 
 from tresswise.admin.formatting import format_date, format_price, format_time, get_store_currency
 from tresswise.admin.vocabulary import get_label
 from tresswise.imports.cells import CellError, parse_price
+from tresswise.money import convert_to_major_units
 from tresswise.schemas import UNSTORABLE_CHARACTER
 
 REQUIRED_MESSAGE = "Fill this in."
@@ -87,7 +86,7 @@ class PriceField(wtforms.Field):
             return self.raw_data[0]
         if self.data is None:
             return ""
-        return str(Decimal(self.data).scaleb(-get_currency_precision(get_store_currency())))
+        return str(convert_to_major_units(self.data, get_store_currency()))
 
     def process_formdata(self, valuelist: list[Any]) -> None:
         text = clean_text(valuelist[0]) if valuelist else ""

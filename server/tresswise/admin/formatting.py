@@ -7,7 +7,7 @@ from flask import current_app
 
 from tresswise.addresses.countries import COUNTRY_NAMES
 from tresswise.admin.vocabulary import get_label
-from tresswise.orders.notifications import format_money
+from tresswise.money import format_money
 
 
 def get_store_currency() -> str:

@@ -8,7 +8,7 @@ import sqlalchemy as sa
 from tresswise.database import db
 from tresswise.ingredients.library import get_library
 from tresswise.ingredients.models import Ingredient, IngredientLibraryVersion
-from tresswise.labels.normalization import join_words, split_words
+from tresswise.labels.normalization import build_name_key
 
 MAX_INGREDIENT_NAME_LENGTH = 600
 
@@ -16,11 +16,6 @@ MAX_INGREDIENT_NAME_LENGTH = 600
 def lock_library() -> None:
     """Precedes the lock of an ingredient or class, which is the order that reindexing takes."""
     db.session.execute(sa.select(IngredientLibraryVersion.id).with_for_update())
-
-
-def build_name_key(name: str) -> str:
-    """Names with the same key are the same name to the label parser."""
-    return join_words(split_words(name))
 
 
 def find_name_error(names: Collection[str], ingredient: Ingredient | None) -> str | None:

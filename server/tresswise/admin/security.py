@@ -7,6 +7,7 @@ from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import validate_csrf
 from wtforms import ValidationError
 
+from tresswise.config import MULTIPART_OVERHEAD_BYTES
 from tresswise.database import db
 from tresswise.editors.models import Editor
 from tresswise.editors.operations import renew_editor_session
@@ -17,7 +18,6 @@ from tresswise.schemas import UNSTORABLE_CHARACTER
 SESSION_ID_KEY = "editor_session_id"
 PUBLIC_BLUEPRINTS = {"admin_assets", "admin_sign_in"}
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 # Well above the limit for a photo, so that a large one gets a field error and the form survives.
 MAX_PRODUCT_FORM_BYTES = 32 * 1024 * 1024
 BODY_LIMITS_BY_ENDPOINT = {

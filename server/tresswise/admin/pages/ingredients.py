@@ -27,6 +27,7 @@ from tresswise.ingredients.models import (
 )
 from tresswise.ingredients.operations import publish_library_change
 from tresswise.ingredients.rubric import load_safety_rubric
+from tresswise.labels.normalization import build_name_key
 
 BANNED_BASIS = "banned"
 JOURNEY_RULES = {"inherit": None, "avoid": True, "allow": False}
@@ -108,12 +109,12 @@ class IngredientForm(RecordForm):
     def list_alias_names(self) -> list[str]:
         """Leave out blank lines, repeated lines, and new ones that repeat the INCI name."""
         lines = (" ".join(line.split()) for line in (self.alias_lines.data or "").splitlines())
-        inci_key = ingredient_names.build_name_key(self.inci_name.data or "")
+        inci_key = build_name_key(self.inci_name.data or "")
         stored_names = self.list_stored_names()
         return [
             name
             for name in dict.fromkeys(filter(None, lines))
-            if name in stored_names or ingredient_names.build_name_key(name) != inci_key
+            if name in stored_names or build_name_key(name) != inci_key
         ]
 
     def list_new_names(self) -> set[str]:

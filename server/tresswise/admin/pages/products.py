@@ -28,7 +28,13 @@ from tresswise.media.images import MAX_UPLOAD_BYTES, clean_image
 from tresswise.media.models import MediaPurpose
 from tresswise.media.operations import store_image
 from tresswise.products.barcodes import convert_to_gtin
-from tresswise.products.models import MAX_BRAND_LENGTH, MAX_NAME_LENGTH, Product, ProductCategory
+from tresswise.products.models import (
+    MAX_BRAND_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_STOCK,
+    Product,
+    ProductCategory,
+)
 from tresswise.products.operations import save_products
 from tresswise.products.search import build_word_condition, split_words
 
@@ -79,7 +85,7 @@ class ProductForm(RecordForm):
     )
     price_minor = PriceField("Price", description="Without one, it is matched but not sold.")
     opening_stock = WholeNumberField(
-        "Opening stock", minimum=0, maximum=cells.MAX_STOCK, is_required=False
+        "Opening stock", minimum=0, maximum=MAX_STOCK, is_required=False
     )
     active = wtforms.BooleanField("Show in the app", default=True)
     photo = wtforms.FileField(

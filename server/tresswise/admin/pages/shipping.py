@@ -18,7 +18,7 @@ MAX_DELIVERY_DAYS = 120
 
 
 class ShippingRateForm(RecordForm):
-    sections = {"Rate": ("country", "price_minor", "min_days", "max_days")}
+    sections = {"Rate": ("country", "price_minor"), "Delivery": ("min_days", "max_days")}
 
     country = wtforms.SelectField(
         "Country",
