@@ -3,11 +3,13 @@
 import enum
 import logging
 import uuid
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import UTC, date, datetime
 
 import sqlalchemy as sa
 from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
 logger = logging.getLogger(__name__)
@@ -17,6 +19,11 @@ AFTER_COMMIT_KEY = "after_commit_callbacks"
 
 def get_utc_now() -> datetime:
     return datetime.now(UTC)
+
+
+def build_any_id(ids: Iterable[uuid.UUID]) -> sa.ColumnElement[uuid.UUID]:
+    """`column == build_any_id(ids)` binds one array, where `in_` binds a parameter for each ID."""
+    return sa.any_(sa.literal(list(ids), ARRAY(sa.Uuid)))
 
 
 class Model(DeclarativeBase):
@@ -73,6 +80,13 @@ class ReviewMixin:
         self.reviewer_name = None
         self.reviewer_credential = None
         self.reviewed_on = None
+
+
+@sa.event.listens_for(sa.Engine, "connect")
+def _disable_jit(connection: DBAPIConnection, _record: object) -> None:
+    """PostgreSQL takes longer to compile a query over a large catalog than to run it."""
+    connection.cursor().execute("SET jit = off")
+    connection.commit()
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -1,5 +1,6 @@
 """The production entry point: real services, configured by environment variables."""
 
+import gc
 import os
 from collections.abc import Mapping
 from pathlib import Path
@@ -20,6 +21,9 @@ from tresswise.services import Services
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 PLACEHOLDER_WORDS = ("insecure", "change", "example", "secret")
+# At Python's default of 700, a long reply's objects survive into the oldest generation. That
+# triggers full collections, each of which pauses a request to traverse the ingredient library.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def validate_secret(name: str, value: str) -> None:
@@ -60,6 +64,7 @@ def create_payment_gateway(environ: Mapping[str, str], currency: str) -> Payment
 
 def create_app(environ: Mapping[str, str] = os.environ) -> Flask:
     configure_logging(environ.get("LOG_LEVEL", "INFO"))
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     config = load_config(environ)
     validate_secret("SECRET_KEY", config["SECRET_KEY"])
     services = Services(

@@ -1,6 +1,7 @@
 """A per-process snapshot of every ingredient's effective rules, with its label parser."""
 
 import functools
+import threading
 import uuid
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
@@ -18,6 +19,9 @@ from tresswise.ingredients.models import (
 from tresswise.labels.parser import LabelParser
 
 VERSION_ROW_ID = 1
+
+# Without it, every thread that needs a new version would load a copy of its own.
+_load_lock = threading.Lock()
 
 
 @dataclass(frozen=True, slots=True)
@@ -125,7 +129,9 @@ def load_library(_version_token: uuid.UUID | None) -> IngredientLibrary:
 def get_library(*, lock: bool = False) -> IngredientLibrary:
     """With `lock`, library edits wait for this transaction, so they see the rows it derives."""
     query = sa.select(IngredientLibraryVersion.token)
-    return load_library(db.session.scalar(query.with_for_update(read=True) if lock else query))
+    version_token = db.session.scalar(query.with_for_update(read=True) if lock else query)
+    with _load_lock:
+        return load_library(version_token)
 
 
 def invalidate_library() -> None:

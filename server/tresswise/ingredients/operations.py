@@ -2,9 +2,9 @@ import uuid
 from collections.abc import Collection
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import insert
 
-from tresswise.database import db
+from tresswise.database import build_any_id, db
 from tresswise.ingredients.library import invalidate_library
 from tresswise.jobs import enqueue_after_commit
 from tresswise.products.models import ProductIngredient, StaleProduct
@@ -20,8 +20,7 @@ def publish_library_change(
     those whose label has an entry that was unrecognized or only approximately matched.
     """
     invalidate_library()
-    id_array = sa.literal(list(ingredient_ids), ARRAY(sa.Uuid))
-    is_affected = ProductIngredient.ingredient_id == sa.any_(id_array)
+    is_affected = ProductIngredient.ingredient_id == build_any_id(ingredient_ids)
     if has_new_names:
         is_affected |= ProductIngredient.ingredient_id.is_(None) | ProductIngredient.is_corrected
     product_ids = sa.select(ProductIngredient.product_id).where(is_affected).distinct()

@@ -1,5 +1,6 @@
 """Everything about a user that a match or a recommendation may depend on."""
 
+import functools
 import uuid
 from dataclasses import dataclass
 
@@ -31,7 +32,7 @@ class MatchContext:
     def has_exclusions(self) -> bool:
         return bool(self.excluded_groups or self.excluded_ingredient_ids)
 
-    @property
+    @functools.cached_property
     def unknown_features(self) -> list[str]:
         known_features = {value.partition("_")[0] for value in self.feature_values}
         return [feature for feature in FEATURE_LEVELS if feature not in known_features]

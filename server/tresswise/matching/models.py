@@ -21,9 +21,25 @@ product_contributions = sa.Table(
     sa.Column("is_fully_recognized", sa.Boolean, nullable=False),
     sa.Column("is_listed", sa.Boolean, nullable=False),
     sa.Column("price_minor", sa.Integer),
-    sa.Column("category", sa.Text, nullable=False, index=True),
+    sa.Column("category", sa.Text, nullable=False),
     # The normalized name and brand. It also gives the alphabetical order.
     sa.Column("search_text", sa.Text(collation="C"), nullable=False),
+    # Counts the products that pass the catalog's filters without reading the table.
+    sa.Index(
+        "ix_product_contributions_filters",
+        *("category", "price_minor", "journey_avoid_count", "is_fully_recognized"),
+        postgresql_where=sa.text("is_listed"),
+    ),
+    # Holds a category's rows together, with every column that ranking them reads.
+    sa.Index(
+        "ix_product_contributions_ranking",
+        "category",
+        postgresql_include=[
+            *("product_id", *FEATURE_VALUES, "journey_avoid_count", "is_scored"),
+            *("exclusion_group_mask", "is_banned_in_eu", "is_fully_recognized", "price_minor"),
+        ],
+        postgresql_where=sa.text("is_listed"),
+    ),
     sa.Index("ix_product_contributions_alphabetical", "search_text", "product_id"),
     sa.Index(
         "ix_product_contributions_trigrams",

@@ -6,7 +6,7 @@ from collections.abc import Collection, Sequence
 
 import sqlalchemy as sa
 
-from tresswise.database import db
+from tresswise.database import build_any_id, db
 from tresswise.matching.context import MatchContext
 from tresswise.matching.contributions import build_group_mask
 from tresswise.matching.models import product_contributions
@@ -34,20 +34,21 @@ def build_match_order(context: MatchContext) -> list[sa.ColumnElement]:
     return [build_product_score(context).desc(), columns.product_id]
 
 
-def build_exclusion_conditions(context: MatchContext) -> list[sa.ColumnElement[bool]]:
-    """Each condition holds for a product with something that the user excludes."""
-    conditions: list[sa.ColumnElement[bool]] = []
-    if context.excluded_groups:
-        group_mask = build_group_mask(context.excluded_groups)
-        conditions.append(columns.exclusion_group_mask.bitwise_and(group_mask) != 0)
-    if context.excluded_ingredient_ids:
-        conditions.append(
-            sa.exists().where(
-                ProductIngredient.product_id == columns.product_id,
-                ProductIngredient.ingredient_id.in_(context.excluded_ingredient_ids),
-            )
-        )
-    return conditions
+def build_excluded_group_condition(context: MatchContext) -> sa.ColumnElement[bool]:
+    if not context.excluded_groups:
+        return sa.false()
+    return columns.exclusion_group_mask.bitwise_and(build_group_mask(context.excluded_groups)) != 0
+
+
+def build_excluded_ingredient_condition(
+    context: MatchContext, product_id: sa.ColumnElement[uuid.UUID]
+) -> sa.ColumnElement[bool]:
+    if not context.excluded_ingredient_ids:
+        return sa.false()
+    return sa.exists().where(
+        ProductIngredient.product_id == product_id,
+        ProductIngredient.ingredient_id == build_any_id(context.excluded_ingredient_ids),
+    )
 
 
 def find_recommended_product_ids(
@@ -67,7 +68,7 @@ def find_recommended_product_ids(
         .table_valued("category")
         .render_derived()
     )
-    best_in_category = (
+    ranked = (
         sa.select(columns.product_id, build_product_score(context).label("score"))
         .where(
             columns.category == requested.c.category,
@@ -77,9 +78,17 @@ def find_recommended_product_ids(
             ~columns.is_banned_in_eu,
             columns.product_id.not_in(omitted_product_ids),
             IS_JOURNEY_APPROVED if is_journey_approved else sa.true(),
-            *(~condition for condition in build_exclusion_conditions(context)),
+            ~build_excluded_group_condition(context),
         )
         .order_by(*build_match_order(context))
+        .correlate(requested)
+        .subquery()
+    )
+    # Filtering after the sort reads labels only until `limit` products have passed.
+    best_in_category = (
+        sa.select(ranked)
+        .where(~build_excluded_ingredient_condition(context, ranked.c.product_id))
+        .order_by(ranked.c.score.desc(), ranked.c.product_id)
         .limit(limit)
         .lateral()
     )

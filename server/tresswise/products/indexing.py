@@ -6,7 +6,7 @@ from typing import Any
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
-from tresswise.database import db
+from tresswise.database import build_any_id, db
 from tresswise.ingredients.library import IngredientLibrary, LabelIngredient
 from tresswise.matching.contributions import summarize_label
 from tresswise.matching.models import product_contributions
@@ -29,12 +29,12 @@ def index_products(products: Sequence[Product], library: IngredientLibrary) -> N
         if product.is_listed:
             listed_terms.update(terms)
 
-    product_ids = sa.literal([product.id for product in products], ARRAY(sa.Uuid))
+    any_product_id = build_any_id(product.id for product in products)
     for table, rows in (
         (product_ingredients, ingredient_rows),
         (product_contributions, contribution_rows),
     ):
-        db.session.execute(sa.delete(table).where(table.c.product_id == sa.any_(product_ids)))
+        db.session.execute(sa.delete(table).where(table.c.product_id == any_product_id))
         copy_rows(table, rows)
 
     # Sorted, so that concurrent transactions lock new terms in the same order.

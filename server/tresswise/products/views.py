@@ -9,7 +9,7 @@ from tresswise.matching.analysis import analyze_label
 from tresswise.matching.context import load_match_context
 from tresswise.products import operations, schemas
 from tresswise.products.catalog import CatalogFilters, load_catalog_page
-from tresswise.products.summaries import ProductSummary, summarize_products
+from tresswise.products.summaries import ProductSummary, summarize_product
 
 blueprint = Blueprint("products", __name__, url_prefix="/products")
 
@@ -33,7 +33,7 @@ def find_product_by_barcode(barcode: str) -> ProductSummary:
     """Find a product by EAN-13, EAN-8, UPC-A or UPC-E. Error code: `unknown_barcode`."""
     user = get_optional_user()
     product = operations.get_product_by_barcode(barcode, user)
-    return summarize_products([product.id], load_match_context(user))[0]
+    return summarize_product(product.id, load_match_context(user))
 
 
 @blueprint.get("/<uuid:product_id>")
@@ -44,7 +44,7 @@ def get_product(product_id: uuid.UUID) -> dict[str, Any]:
     user = get_optional_user()
     product = operations.get_visible_product(product_id, user)
     context = load_match_context(user)
-    (summary,) = summarize_products([product.id], context)
+    summary = summarize_product(product.id, context)
     label = operations.load_product_labels([product.id])[product.id]
     return {
         **vars(summary),
