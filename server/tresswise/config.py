@@ -8,6 +8,7 @@ from babel.numbers import is_currency
 from sqlalchemy import URL, make_url
 
 MAX_JSON_BODY_BYTES = 256 * 1024
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 CONNECT_TIMEOUT_SECONDS = 3
 
 

@@ -7,7 +7,7 @@ from flask import Blueprint, Flask, current_app, redirect, render_template, requ
 from flask.typing import ResponseReturnValue
 
 from dev.processor.ledger import OPEN_STATUS, Ledger, ProcessorError, Record
-from tresswise.orders.notifications import format_money
+from tresswise.money import format_money
 
 API_KEY = "development-api-key"
 APPROVED_CARD = "4242 4242 4242 4242"

@@ -2,11 +2,13 @@ from datetime import timedelta
 
 import httpx
 import pytest
+import sqlalchemy as sa
 
 from tests.support import shop
 from tresswise.database import db
 from tresswise.errors import ApiError
-from tresswise.payments.operations import list_failed_refunds, retry_failed_refund
+from tresswise.payments.models import Refund
+from tresswise.payments.operations import retry_failed_refund
 from tresswise.payments.refunds import MAX_FAILURE_COUNT
 from tresswise.payments.tasks import submit_due_refunds
 
@@ -77,13 +79,17 @@ def test_refund_survives_a_lost_job(client, processor, order, stopped_worker):
     assert list_refund_statuses(client, order) == ["succeeded"]
 
 
+def get_failed_refund():
+    return db.session.scalars(sa.select(Refund).filter_by(status="failed")).one()
+
+
 def test_refund_that_the_processor_keeps_refusing_goes_to_editors(client, processor, order, clock):
     set_payment_status(processor, "review")
     cancel_order(client, order)
 
     run_refund_sweeps(clock, MAX_FAILURE_COUNT)
 
-    (refund,) = list_failed_refunds()
+    refund = get_failed_refund()
     assert (refund.payment.order.number, refund.error_code) == (order["number"], "IR_14")
 
 
@@ -93,7 +99,7 @@ def test_editor_can_retry_a_failed_refund(client, processor, order, clock):
     run_refund_sweeps(clock, MAX_FAILURE_COUNT)
     set_payment_status(processor, "succeeded")
 
-    retry_failed_refund(list_failed_refunds()[0].id)
+    retry_failed_refund(get_failed_refund().id)
     db.session.commit()
 
     assert list_refund_statuses(client, order) == ["succeeded"]

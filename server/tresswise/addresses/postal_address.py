@@ -20,10 +20,6 @@ class PostalAddress:
     postal_code: str | None = None
 
     @property
-    def country_name(self) -> str:
-        return get_country_rules(self.country).name
-
-    @property
     def lines(self) -> list[str]:
         """The lines below the recipient's name, in the country's order."""
         rules = get_country_rules(self.country)

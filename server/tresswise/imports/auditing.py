@@ -10,7 +10,7 @@ from tresswise.database import db
 from tresswise.editors.models import Editor
 from tresswise.imports.models import ImportJob
 from tresswise.imports.products import PriceChange
-from tresswise.orders.notifications import format_money
+from tresswise.money import format_money
 
 
 def audit_price_changes(job: ImportJob, price_changes: Sequence[PriceChange]) -> None:

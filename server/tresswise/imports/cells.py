@@ -8,11 +8,10 @@ from babel.numbers import get_currency_precision, get_currency_symbol
 
 from tresswise.labels.normalization import normalize_name
 from tresswise.products.barcodes import GTIN_LENGTH, convert_to_gtin, has_valid_check_digit
-from tresswise.products.models import ProductCategory
+from tresswise.products.models import MAX_STOCK, ProductCategory
 from tresswise.schemas import UNSTORABLE_CHARACTER
 
 MAX_PRICE_MINOR = 100_000_000
-MAX_STOCK = 1_000_000
 MAX_PACK_SIZE_ML = 25_000
 MAX_QUOTED_LENGTH = 40
 

@@ -14,7 +14,7 @@ from tresswise.imports.tables import Columns, ImportFileError, TableRow, read_ta
 from tresswise.ingredients.library import get_library
 from tresswise.ingredients.models import Ingredient, IngredientClass
 from tresswise.ingredients.operations import publish_library_change
-from tresswise.labels.normalization import join_words, split_words
+from tresswise.labels.normalization import build_name_key
 from tresswise.schemas import UNSTORABLE_CHARACTER
 
 COLUMNS: Columns = {"inci_name": ["inci name", "inci"], "functions": ["functions", "function"]}
@@ -42,7 +42,7 @@ def import_cosing(content: bytes) -> CosingReport:
     values_by_key: dict[str, dict[str, Any]] = {}
     for row in table.rows:
         inci_name = " ".join(row.cells.get("inci_name", "").upper().split())
-        key = join_words(split_words(inci_name))
+        key = build_name_key(inci_name)
         if error := _find_error(row, inci_name, key):
             report.issues.append(RowIssue(row.number, error, is_warning=False))
         elif key in values_by_key or parser.has_name(inci_name):

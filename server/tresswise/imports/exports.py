@@ -8,12 +8,12 @@ from typing import IO
 
 import openpyxl
 import sqlalchemy as sa
-from babel.numbers import get_currency_precision
 from openpyxl.cell import WriteOnlyCell
 from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
 
 from tresswise.database import db
 from tresswise.imports.formulas import escape_formula
+from tresswise.money import convert_to_major_units
 from tresswise.products.models import Product
 
 TEXT_NUMBER_FORMAT = "@"
@@ -64,7 +64,6 @@ def export_xlsx(file: IO[bytes], currency: str) -> None:
 def _generate_rows(currency: str) -> Iterator[tuple[Cell, ...]]:
     """Yield the header, then every product except users' private ones."""
     yield HEADERS
-    precision = get_currency_precision(currency)
     products = db.session.execute(
         sa.select(Product.__table__)
         .where(Product.owner_id.is_(None))
@@ -72,7 +71,7 @@ def _generate_rows(currency: str) -> Iterator[tuple[Cell, ...]]:
         .execution_options(yield_per=1000)
     )
     for product in products:
-        price = Decimal(product.price_minor).scaleb(-precision) if product.price_minor else None
+        price = product.price_minor and convert_to_major_units(product.price_minor, currency)
         yield (
             product.barcode,
             product.brand,

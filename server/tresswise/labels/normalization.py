@@ -35,3 +35,8 @@ def join_words(words: list[str], key: str = "") -> str:
     for word in words:
         key += f" {word}" if word[0].isdigit() and key[-1:].isdigit() else word
     return key
+
+
+def build_name_key(name: str) -> str:
+    """Names with the same key are the same name to the label parser."""
+    return join_words(split_words(name))

@@ -12,7 +12,7 @@ from tresswise.labels.fragments import (
     remove_headings,
     split_fragments,
 )
-from tresswise.labels.normalization import join_words, split_words
+from tresswise.labels.normalization import build_name_key, split_words
 from tresswise.labels.prose import Candidate, remove_prose
 from tresswise.labels.segmentation import split_names
 from tresswise.labels.sources import attach_origin_notes, find_sources
@@ -52,7 +52,7 @@ class LabelParser:
 
     def has_name(self, name: str) -> bool:
         """Return whether `name` is a known name, alias or regular variant of one."""
-        return join_words(split_words(name)) in self._vocabulary.inci_names_by_key
+        return build_name_key(name) in self._vocabulary.inci_names_by_key
 
     def parse(self, text: str) -> list[LabelEntry]:
         """Return the entries in label order. A repeated ingredient keeps its first index."""

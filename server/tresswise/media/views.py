@@ -5,13 +5,13 @@ from werkzeug.datastructures import FileStorage
 
 from tresswise.api import Blueprint
 from tresswise.auth.decorators import allow_guest, get_current_user, get_optional_user, require_user
+from tresswise.config import MULTIPART_OVERHEAD_BYTES
 from tresswise.database import db
 from tresswise.media import operations, schemas
 from tresswise.media.images import MAX_UPLOAD_BYTES
 from tresswise.media.models import MediaFile, MediaPurpose
 from tresswise.rate_limits import consume_rate_limit
 
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_LIMIT_PER_USER = "120/hour"
 
 blueprint = Blueprint("media", __name__, url_prefix="/media")

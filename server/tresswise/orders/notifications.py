@@ -1,20 +1,12 @@
 """Tells an order's owner what happened: in the open app, and by email."""
 
-from decimal import Decimal
-
-from babel.numbers import format_currency, get_currency_precision
-
 from tresswise.mail.operations import queue_email
+from tresswise.money import format_money
 from tresswise.orders.models import Order, OrderEventType
 from tresswise.payments.models import Refund
 from tresswise.realtime import emit_to_user
 
 EMAIL_FOOTER = "You can follow your orders, or turn these emails off, in Tresswise under Settings."
-
-
-def format_money(amount_minor: int, currency: str) -> str:
-    amount = Decimal(amount_minor).scaleb(-get_currency_precision(currency))
-    return format_currency(amount, currency, locale="en_GB")
 
 
 def describe_purchase(order: Order) -> str:

@@ -5,9 +5,7 @@ import uuid
 from tresswise.errors import ApiError, NotFoundError
 from tresswise.orders.locks import lock_products
 from tresswise.orders.models import Order
-from tresswise.products.models import Product
-
-MAX_STOCK = 1_000_000_000
+from tresswise.products.models import MAX_STOCK, Product
 
 
 def reserve_stock(order: Order) -> None:

@@ -1,7 +1,6 @@
 import uuid
 
 import sqlalchemy as sa
-from sqlalchemy.orm import joinedload
 
 from tresswise.database import db, get_utc_now
 from tresswise.errors import ApiError
@@ -31,17 +30,6 @@ def schedule_refund_check(reference: str) -> None:
         sa.update(Refund).where(Refund.reference == reference).values(next_attempt_at=get_utc_now())
     )
     enqueue_after_commit(submit_due_refunds)
-
-
-def list_failed_refunds() -> list[Refund]:
-    return list(
-        db.session.scalars(
-            sa.select(Refund)
-            .where(Refund.status == RefundStatus.FAILED)
-            .order_by(Refund.created_at)
-            .options(joinedload(Refund.payment).joinedload(Payment.order))
-        )
-    )
 
 
 def retry_failed_refund(refund_id: uuid.UUID) -> Refund:

@@ -11,6 +11,7 @@ from tresswise.products.barcodes import convert_to_gtin
 
 MAX_NAME_LENGTH = 200
 MAX_BRAND_LENGTH = 120
+MAX_STOCK = 1_000_000
 
 
 class ProductCategory(enum.StrEnum):

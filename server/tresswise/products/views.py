@@ -45,7 +45,7 @@ def get_product(product_id: uuid.UUID) -> dict[str, Any]:
     product = operations.get_visible_product(product_id, user)
     context = load_match_context(user)
     summary = summarize_product(product.id, context)
-    label = operations.load_product_labels([product.id])[product.id]
+    label = operations.load_product_label(product.id)
     return {
         **vars(summary),
         **analyze_label(label, context),
