@@ -23,6 +23,7 @@ from tresswise.labels.parser import LabelEntry, LabelParser
         ("Deionised Water", "AQUA"),
         ("Coconut-derived Cetyl Alcohol", "CETYL ALCOHOL"),
         ("Phthalate-Free Fragrance", "PARFUM"),
+        ("Pharmaceutical Grade Mineral Oil", "PARAFFINUM LIQUIDUM"),
         ("Glycerin USP", "GLYCERIN"),
         ("Cold-Pressed Organic Cocos Nucifera (Coconut) Oil", "COCOS NUCIFERA OIL"),
         ("Cocos Nucifera Coconut Oil", "COCOS NUCIFERA OIL"),
@@ -124,6 +125,10 @@ def test_misspelling_equally_near_two_names_stays_unrecognized():
 
 def test_final_l_misread_as_a_digit_is_corrected():
     assert read_names("Sodium Laury1 Sulfate, Pantheno1") == ["SODIUM LAURYL SULFATE", "PANTHENOL"]
+
+
+def test_i_misread_as_l_in_oil_is_corrected():
+    assert read_names("Mineral Oll") == ["PARAFFINUM LIQUIDUM"]
 
 
 def test_fatty_alcohol_is_never_read_as_ethanol():

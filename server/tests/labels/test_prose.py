@@ -82,3 +82,17 @@ def test_unknown_entry_after_an_aside_is_listed():
 
 def test_heading_that_ends_like_a_chemical_is_not_an_entry():
     assert read_names("What's inside: Aqua, Mica") == ["AQUA", "MICA"]
+
+
+def test_claim_before_a_list_without_a_heading_is_dropped():
+    label = "Enriched with coconut oil, shea butter and keratin for dry hair. Aqua, Mica"
+
+    assert read_names(label) == ["AQUA", "MICA"]
+
+
+def test_claim_that_is_the_only_list_keeps_its_ingredients():
+    assert "KERATIN" in read_names("Made with care, shea butter, keratin")
+
+
+def test_abbreviated_heading_and_stated_purpose_are_not_entries():
+    assert read_names("Ingr.: Aqua, Citric Acid to adjust pH") == ["AQUA", "CITRIC ACID"]

@@ -42,8 +42,8 @@ _MAY_CONTAIN = re.compile(
     re.IGNORECASE,
 )
 _HEADING = re.compile(
-    r"\b(?:ingr[eé]di[eë]nt(?:s|es|i|en|e)?|ingredienser|inci|inhaltsstoffe|bestandteile|zutaten"
-    r"|composition|composi[cç][aã]o|composici[oó]n|sk[lł]ad(?:niki)?|состав|coctab)\b",
+    r"\b(?:ingr[eé]di[eë]nt(?:s|es|i|en|e)?|ingredienser|ingr|inci|inhaltsstoffe|bestandteile"
+    r"|zutaten|composition|composi[cç][aã]o|composici[oó]n|sk[lł]ad(?:niki)?|состав|coctab)\b",
     re.IGNORECASE,
 )
 _HIGHLIGHT = re.compile(r"\b(?:key|hero|star|organic|natural|certified) $", re.IGNORECASE)

@@ -12,12 +12,12 @@ def _build_word_set(words: str) -> frozenset[str]:
 # Words about grade or origin, which leave the substance unchanged. "Hydrogenated", "hydrolyzed"
 # and "modified" change it, so they do not belong here.
 QUALIFIERS = _build_word_set("""
-    100 anhydrous based bio biologique bp certified certifie certifiee cold community decolorized
-    deionized deionizada demineralized demineralisee derived distilled ecocert expeller extra fair
-    fairtrade filtered food fresh gmo grade ifra ip monohydrate natural naturally naturel naturelle
-    nf non org organic organically plant pressed pure purificada purified purifiee raw refined
-    sourced sustainable sustainably trade ultra unrefined usda usp vegan vegetable vegetal vegetale
-    vierge virgin wild wildcrafted
+    100 anhydrous based bio biologique bp certifie certified certifiee cold community cosmetic
+    decolorized deionizada deionized demineralisee demineralized derived distilled ecocert expeller
+    extra fair fairtrade filtered food fresh gmo grade harvested ifra ip monohydrate natural
+    naturally naturel naturelle nf non org organic organically pharmaceutical plant pressed pure
+    purificada purified purifiee raw refined sourced sustainable sustainably trade ultra unrefined
+    usda usp vegan vegetable vegetal vegetale vierge virgin wild wildcrafted
 """)
 
 PLANT_PARTS = _build_word_set("""
@@ -49,21 +49,21 @@ LOOKALIKE_WORDS = _build_word_set("""
 
 # Words of directions, warnings, claims and addresses, which no ingredient name contains.
 PROSE_WORDS = _build_word_set("""
-    about adjuster after agriculture animals anti apply are avoid away batch be before bottle by
-    call can caution children company component components constituent constituents contact
-    contains cream cruelty daily dandruff developer directions discontinue distributed do doctor
-    does enjoy expiry external eye eyes farming for formula formulated free gently gmbh grown hair
-    has have if immediately imported in inc ingredient ingredients inside irritation is it keep
-    lather limited llc lot ltd made manufactured massage may more must naturals net not occur
-    occurring occurs on only or origin our out package please product products purpose questions
-    reach recyclable recycle refer repeat rinse scalp see shake shampoo conditioner should skin
-    store suitable tested that the their this thoroughly to use used visit warning warnings we well
-    wet when will with without you your appliquer avec cas cheveux composant composants conseils
-    conserver dans des emploi enfants est eviter evitez fabrique issu issue issus les mode
-    naturellement origine par pas peau portee pour produit rincer sans shampooing sont sur tenir
-    utiliser vos votre yeux anbau anwendung augen aus bei das dem der die fur haar hergestellt mit
-    nicht ohne von aplicar cabello cabelo con contacto enjuagar evitar fabricado hecho los ninos
-    ojos olhos para por producto sin uso capelli occhi prodotto senza
+    about adjust adjuster adjustment after agriculture animals anti apply are avoid away batch be
+    before bottle by call can caution children company component components conditioner constituent
+    constituents contact contains cream cruelty daily dandruff developer directions discontinue
+    distributed do doctor does enjoy expiry external eye eyes farming for formula formulated free
+    gently gmbh grown hair has have if immediately imported in inc ingredient ingredients inside
+    irritation is it keep lather limited llc lot ltd made manufactured massage may more must
+    naturals net not occur occurring occurs on only or origin our out package please product
+    products purpose questions reach recyclable recycle refer repeat rinse scalp see shake shampoo
+    should skin store suitable tested that the their this thoroughly to use used visit warning
+    warnings we well wet when will with without you your appliquer avec cas cheveux composant
+    composants conseils conserver dans des emploi enfants est eviter evitez fabrique issu issue
+    issus les mode naturellement origine par pas peau portee pour produit rincer sans shampooing
+    sont sur tenir utiliser vos votre yeux anbau anwendung augen aus bei das dem der die fur haar
+    hergestellt mit nicht ohne von aplicar cabello cabelo con contacto enjuagar evitar fabricado
+    hecho los ninos ojos olhos para por producto sin uso capelli occhi prodotto senza
 """)
 
 _CHEMICAL_PREFIX = re.compile(

@@ -11,6 +11,7 @@ _NEGATION = re.compile(
     r"\b(?:free (?:from|of)|without|contains? no|not contain|sans|ohne|senza|frei von)\b"
     r"|^(?:no|sin|0) \D"
 )
+_CLAIM = re.compile(r"\b(?:enriched|infused|formulated|made|packed) with\b|^with\b", re.IGNORECASE)
 _FOOTNOTE_WORDS = frozenset({"from", "of", "essential", "essentielles"})
 _COLOR_INDEX = re.compile(r"c[il] \d{5}")
 
@@ -29,6 +30,7 @@ class Candidate:
 
 def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
     """Keep the entries. Text that is not clearly prose stays, as an unrecognized entry."""
+    candidates = _skip_opening_claim(candidates)
     entries: list[Candidate] = []
     follows_prose = is_negated = False
     has_starred_entries = any(each.match and each.text.startswith("*") for each in candidates)
@@ -54,6 +56,17 @@ def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
         # An aside between two commas does not end the list.
         follows_prose = is_prose and (candidate.starts_sentence or follows_prose)
     return entries
+
+
+def _skip_opening_claim(candidates: list[Candidate]) -> list[Candidate]:
+    """Drop "Enriched with argan oil and keratin." when a list that starts with water follows it."""
+    if not (candidates and _CLAIM.search(candidates[0].text)):
+        return candidates
+    for index, candidate in enumerate(candidates[1:], start=1):
+        if candidate.starts_sentence:
+            is_list_start = candidate.match and candidate.match.inci_name == "AQUA"
+            return candidates[index:] if is_list_start else candidates
+    return candidates
 
 
 def _is_code(words: list[str]) -> bool:

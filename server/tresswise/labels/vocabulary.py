@@ -36,9 +36,10 @@ REMARK = re.compile(
     re.IGNORECASE | re.VERBOSE,
 )
 # What optical character recognition makes of a letter inside a word.
-_LETTERS = {"0": "o", "1": "l", "rn": "m"}
+_LETTERS = {"0": "o", "1": "l", "rn": "m", "ll": "il"}
 _MISREAD_LETTER = re.compile(
-    r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[a-z]{2}[oy])1\b|(?<=[uo])rn\b", re.IGNORECASE
+    r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[a-z]{2}[oy])1\b|(?<=[uo])rn\b|(?<=\bo)ll\b",
+    re.IGNORECASE,
 )
 _ORIGIN = re.compile(
     r"^(?:\w+ ){1,2}(?:derived|based|free) (?!from|of )|^\w+ (?=fragrance oil$)"
