@@ -18,7 +18,8 @@ function describeSchedule({ status, checkIns, daysUntilCheckIn }) {
     : 'None yet.';
 }
 
-export function CheckIns({ journey }) {
+/** `controls` follow the prompt, so that a due check-in comes first. */
+export function CheckIns({ journey, controls }) {
   const { checkIns, isCheckInDue } = journey;
   // `{}` opens the sheet for a new check-in, and `{ checkIn }` for an edit.
   const [sheetProps, setSheetProps] = useState(null);
@@ -32,6 +33,7 @@ export function CheckIns({ journey }) {
           onPress={openNewCheckIn}
         />
       )}
+      {controls}
       <PhotoComparison checkIns={checkIns} />
       {(checkIns.length > 0 || !isCheckInDue) && (
         <Section

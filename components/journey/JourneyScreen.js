@@ -27,7 +27,7 @@ export function JourneyScreen() {
       <SignInPrompt
         illustration='journey'
         title='Natural Hair Journey'
-        message='Sign in to spend 90 days getting to know your natural texture, with a check-in each week.'
+        message='Sign in to spend 90 days getting to know your natural texture.'
       />
     </Screen>
   );
@@ -62,8 +62,10 @@ function JourneyOverview({ journey, earlierJourneys, flaggedProducts }) {
   return (
     <>
       <JourneyProgress journey={journey} />
-      <JourneyControls journey={journey} />
-      <CheckIns journey={journey} />
+      <CheckIns
+        journey={journey}
+        controls={<JourneyControls journey={journey} />}
+      />
       {!isCompleted && <FlaggedProducts flaggedProducts={flaggedProducts} />}
       {!isCompleted && <AvoidList />}
       <EarlierJourneys journeys={earlierJourneys} />

@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
-import { radii, spacing } from '../../theme';
+import { hairlineWidth, radii, spacing } from '../../theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -65,6 +65,8 @@ const createStyles = ({ colors }) => ({
   dialog: {
     maxHeight: '86%',
     borderRadius: radii.sheet,
+    borderWidth: hairlineWidth,
+    borderColor: colors.borderSubtle,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },

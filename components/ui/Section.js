@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { spacing } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
 export function PageHeading({ overline, title, description, align }) {
+  const isCompact = useCompactScreen();
+
   return (
     <View style={styles.pageHeading}>
       {overline ? (
@@ -12,7 +15,11 @@ export function PageHeading({ overline, title, description, align }) {
           {overline}
         </Text>
       ) : null}
-      <Text variant='display' role='heading' align={align}>
+      <Text
+        variant={isCompact ? 'title' : 'display'}
+        role='heading'
+        align={align}
+      >
         {title}
       </Text>
       {description ? <Text align={align}>{description}</Text> : null}

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBarBottomOffset } from '../../hooks/useBarBottomOffset';
 import { useStyles } from '../../hooks/useStyles';
-import { radii, sizes, spacing } from '../../theme';
+import { hairlineWidth, radii, sizes, spacing } from '../../theme';
 import { FadeIn } from './FadeIn';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
@@ -62,6 +62,8 @@ const createStyles = ({ colors }) => ({
     maxHeight: '92%',
     marginHorizontal: sizes.barInset,
     borderRadius: radii.sheet,
+    borderWidth: hairlineWidth,
+    borderColor: colors.borderSubtle,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
@@ -76,5 +78,12 @@ const createStyles = ({ colors }) => ({
     paddingRight: spacing.cardGap,
   },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    borderTopWidth: hairlineWidth,
+    borderTopColor: colors.borderSubtle,
+  },
 });

@@ -56,7 +56,7 @@ const COVERS = {
   bottles: { paletteName: 'apricot', Composition: Bottles },
   droplets: createMotifCover('sky', motifs.Droplet),
   oil: createMotifCover('honey', motifs.Droplet),
-  ripples: createMotifCover('navy', motifs.Ripple),
+  ripples: createMotifCover('teal', motifs.Ripple),
   bubbles: createMotifCover('sky', motifs.Bubble),
   foam: createMotifCover('lavender', motifs.Bubble),
   leaves: createMotifCover('sage', motifs.Leaves),
