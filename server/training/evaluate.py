@@ -3,11 +3,10 @@
 import argparse
 import functools
 import json
-import os
 import sys
 from collections import Counter
 from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
 
 from training.manifest import FAMILY_LABELS, read_manifest
@@ -48,7 +47,7 @@ def main() -> None:
 
     analyzer = OnnxScanAnalyzer(arguments.model, arguments.calibration)
     records = [record for record in read_manifest(arguments.photo_directory) if record.is_held_out]
-    with ThreadPoolExecutor(os.cpu_count()) as executor:
+    with ProcessPoolExecutor() as executor:
         trials = list(executor.map(functools.partial(run_trial, analyzer), records))
 
     metrics = compute_metrics(trials)

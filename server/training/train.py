@@ -24,8 +24,8 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--output", type=Path, default=DEFAULT_MODEL_PATH)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--teacher-steps", type=int, default=400)
-    parser.add_argument("--constant-steps", type=int, default=7000)
-    parser.add_argument("--decay-steps", type=int, default=4400)
+    parser.add_argument("--constant-steps", type=int, default=6300)
+    parser.add_argument("--decay-steps", type=int, default=3800)
     return parser.parse_args()
 
 

@@ -1,4 +1,4 @@
-"""Turns cues into the letter, thickness and damage, relative to photos of the same curl family."""
+"""The parameters that training.calibrate fits, which turn measurements into estimates."""
 
 import bisect
 import functools
@@ -6,6 +6,8 @@ import json
 import math
 from dataclasses import dataclass
 from pathlib import Path
+
+import numpy as np
 
 from tresswise.scans.analysis.cues import HairCues
 
@@ -48,6 +50,8 @@ class CueScale:
 
 @dataclass(frozen=True)
 class FamilyCalibration:
+    """Rates the cues of a photo against other photos of the same curl family."""
+
     family: int
     coherence_thresholds: list[float]
     thickness_scale: CueScale
@@ -65,15 +69,23 @@ class FamilyCalibration:
         return self.damage_scale.estimate_level(cues.frizz, cues, DAMAGE_LEVELS)
 
 
+@dataclass(frozen=True)
+class Calibration:
+    texture_weights: np.ndarray
+    """Logistic regression from texture features to the four curl families."""
+    families: dict[int, FamilyCalibration]
+
+
 @functools.cache
-def load_calibration(calibration_path: Path) -> dict[int, FamilyCalibration]:
-    """Read the file that training.calibrate writes, keyed by curl family."""
-    return {
+def load_calibration(calibration_path: Path) -> Calibration:
+    document = json.loads(calibration_path.read_text(encoding="utf-8"))
+    families = {
         entry["family"]: FamilyCalibration(
             family=entry["family"],
             coherence_thresholds=entry["coherence_thresholds"],
             thickness_scale=CueScale(**entry["thickness_scale"]),
             damage_scale=CueScale(**entry["damage_scale"]),
         )
-        for entry in json.loads(calibration_path.read_text(encoding="utf-8"))
+        for entry in document["families"]
     }
+    return Calibration(np.array(document["texture_weights"]), families)

@@ -12,7 +12,7 @@ from PIL import Image, ImageOps
 from tresswise.scans.analysis.images import FULL_BOX, find_hair_box, resize_box
 
 MODEL_PATH = Path(__file__).with_name("hair_network.onnx")
-VIEW_SIZE = 160
+VIEW_SIZE = 192
 SIDE_MULTIPLE = 32
 
 _session_lock = threading.Lock()

@@ -7,27 +7,22 @@ import numpy as np
 
 from tresswise.scans.analysis.cues import HairCues, measure_cues
 from tresswise.scans.analysis.images import decode_photo
-from tresswise.scans.analysis.interface import BlurryPhotoError, HairRegion, NoHairError
+from tresswise.scans.analysis.interface import BlurryPhotoError, NoHairError
 from tresswise.scans.analysis.network import run_network
-from tresswise.scans.analysis.outline import trace_hair_region
+from tresswise.scans.analysis.texture import measure_texture
 
 # These belong to the committed network; docs/scan-model.md says how they were chosen.
 NO_HAIR_LOGIT_THRESHOLD = 0.0
-BLUR_LOGIT_THRESHOLD = 1.0
-FAMILY_TEMPERATURE = 1.0
+BLUR_LOGIT_THRESHOLD = 0.0
 
 
 @dataclass(frozen=True)
 class Observation:
-    family_probabilities: np.ndarray
-    """Curl families 1 to 4, given that the hair is not styled."""
-    styled_probability: float
+    class_logits: np.ndarray
+    """Curl families 1 to 4, then styled."""
+    mask: np.ndarray
+    texture: np.ndarray
     cues: HairCues
-    hair_region: HairRegion
-
-    @property
-    def family(self) -> int:
-        return int(self.family_probabilities.argmax()) + 1
 
 
 def observe_photo(photo: bytes, model_path: Path) -> Observation:
@@ -39,13 +34,8 @@ def observe_photo(photo: bytes, model_path: Path) -> Observation:
     if output.no_hair_logit > NO_HAIR_LOGIT_THRESHOLD:
         raise NoHairError
     return Observation(
-        family_probabilities=_compute_softmax(output.class_logits[:4] / FAMILY_TEMPERATURE),
-        styled_probability=float(_compute_softmax(output.class_logits)[4]),
+        class_logits=output.class_logits,
+        mask=output.mask,
+        texture=measure_texture(image, output.mask),
         cues=measure_cues(image, output.mask),
-        hair_region=trace_hair_region(output.mask),
     )
-
-
-def _compute_softmax(logits: np.ndarray) -> np.ndarray:
-    exponentials = np.exp(logits - logits.max())
-    return exponentials / exponentials.sum()
