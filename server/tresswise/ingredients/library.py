@@ -73,6 +73,10 @@ class IngredientLibrary:
     def parser(self) -> LabelParser:
         return LabelParser(self.names)
 
+    @functools.cached_property
+    def journey_avoided_by_id(self) -> dict[uuid.UUID, IngredientFacts]:
+        return {key: facts for key, facts in self.facts_by_id.items() if facts.journey_avoid}
+
     def list_facts(self, ingredient_ids: Iterable[uuid.UUID]) -> list[IngredientFacts]:
         """Skip the ID of a deleted ingredient."""
         return [self.facts_by_id[key] for key in ingredient_ids if key in self.facts_by_id]

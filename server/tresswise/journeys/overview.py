@@ -8,13 +8,13 @@ import sqlalchemy as sa
 from sqlalchemy.orm import selectinload
 
 from tresswise.accounts.models import User
-from tresswise.database import db
+from tresswise.database import build_any_id, db
 from tresswise.ingredients.library import IngredientFacts, get_library
 from tresswise.ingredients.models import Ingredient, IngredientClass
 from tresswise.journeys.models import CheckIn, Journey, JourneyState
 from tresswise.journeys.operations import build_journeys_query
 from tresswise.journeys.progress import calculate_progress, count_days_until_check_in
-from tresswise.products.operations import load_product_labels
+from tresswise.products.operations import load_avoided_ingredients
 from tresswise.recommendations.recommender import load_recommender
 
 
@@ -59,18 +59,14 @@ def list_flagged_products(user: User) -> list[dict[str, Any]]:
     }
     if not products:
         return []
-    labels = load_product_labels(list(products))
+    avoided_ingredients = load_avoided_ingredients(products)
     replacements = recommender.recommend_replacements(
         product.category for product in products.values()
     )
     return [
         {
             "product": product,
-            "avoided_ingredients": [
-                entry.facts
-                for entry in labels[product.id]
-                if entry.facts and entry.facts.journey_avoid
-            ],
+            "avoided_ingredients": avoided_ingredients[product.id],
             "replacement": next(iter(replacements[product.category]), None),
         }
         for product in products.values()
@@ -94,11 +90,11 @@ def load_journey_overview(user: User) -> dict[str, Any]:
 
 def list_avoided_groups() -> list[dict[str, Any]]:
     """Group by ingredient class. A group gives the reason that most of its members share."""
-    avoided = [facts for facts in get_library().facts_by_id.values() if facts.journey_avoid]
+    avoided = list(get_library().journey_avoided_by_id.values())
     rows = db.session.execute(
         sa.select(Ingredient.id, IngredientClass.name)
         .join(Ingredient.ingredient_class)
-        .where(Ingredient.id.in_([facts.id for facts in avoided]))
+        .where(Ingredient.id == build_any_id(facts.id for facts in avoided))
     )
     class_names = dict(rows.tuples().all())
     groups: dict[str, list[IngredientFacts]] = defaultdict(list)

@@ -5,6 +5,7 @@ import uuid
 from collections.abc import Collection, Sequence
 
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from tresswise.database import build_any_id, db
 from tresswise.matching.context import MatchContext
@@ -51,20 +52,10 @@ def build_excluded_ingredient_condition(
     )
 
 
-def find_recommended_product_ids(
-    context: MatchContext,
-    categories: Sequence[ProductCategory],
-    *,
-    limit: int,
-    omitted_product_ids: Collection[uuid.UUID] = (),
-    is_journey_approved: bool = False,
-) -> list[uuid.UUID]:
-    """Return up to `limit` products on sale for each category, best match first.
-
-    Products with an excluded ingredient or one banned in the EU are never included.
-    """
+@functools.lru_cache(maxsize=256)
+def build_recommendation_query(context: MatchContext, is_journey_approved: bool) -> sa.Select:
     requested = (
-        sa.func.unnest(sa.literal(list(categories), sa.ARRAY(sa.Text)))
+        sa.func.unnest(sa.bindparam("categories", type_=ARRAY(sa.Text)))
         .table_valued("category")
         .render_derived()
     )
@@ -76,7 +67,7 @@ def find_recommended_product_ids(
             columns.is_scored,
             columns.price_minor.is_not(None),
             ~columns.is_banned_in_eu,
-            columns.product_id.not_in(omitted_product_ids),
+            columns.product_id != sa.all_(sa.bindparam("omitted_ids", type_=ARRAY(sa.Uuid))),
             IS_JOURNEY_APPROVED if is_journey_approved else sa.true(),
             ~build_excluded_group_condition(context),
         )
@@ -89,12 +80,32 @@ def find_recommended_product_ids(
         sa.select(ranked)
         .where(~build_excluded_ingredient_condition(context, ranked.c.product_id))
         .order_by(ranked.c.score.desc(), ranked.c.product_id)
-        .limit(limit)
+        .limit(sa.bindparam("limit", type_=sa.Integer))
         .lateral()
     )
-    query = (
+    return (
         sa.select(best_in_category.c.product_id)
         .select_from(requested.join(best_in_category, sa.true()))
         .order_by(best_in_category.c.score.desc(), best_in_category.c.product_id)
     )
-    return list(db.session.scalars(query))
+
+
+def find_recommended_product_ids(
+    context: MatchContext,
+    categories: Sequence[ProductCategory],
+    *,
+    limit: int,
+    omitted_product_ids: Collection[uuid.UUID] = (),
+    is_journey_approved: bool = False,
+) -> list[uuid.UUID]:
+    """Return up to `limit` products on sale for each category, best match first.
+
+    Products with an excluded ingredient or one banned in the EU are never included.
+    """
+    query = build_recommendation_query(context, is_journey_approved)
+    parameters = {
+        "categories": [category.value for category in categories],
+        "omitted_ids": list(omitted_product_ids),
+        "limit": limit,
+    }
+    return list(db.session.scalars(query, parameters))

@@ -1,12 +1,12 @@
 import uuid
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 import sqlalchemy as sa
 
 from tresswise.accounts.models import User
-from tresswise.database import db
+from tresswise.database import build_any_id, db
 from tresswise.errors import ApiError, NotFoundError
-from tresswise.ingredients.library import LabelIngredient, get_library
+from tresswise.ingredients.library import IngredientFacts, LabelIngredient, get_library
 from tresswise.products.barcodes import convert_to_gtin
 from tresswise.products.indexing import index_products
 from tresswise.products.models import Product, ProductIngredient
@@ -55,19 +55,37 @@ def get_product_by_barcode(barcode: str, user: User | None) -> Product:
     return product
 
 
-def load_product_labels(product_ids: Sequence[uuid.UUID]) -> dict[uuid.UUID, list[LabelIngredient]]:
+def load_product_label(product_id: uuid.UUID) -> list[LabelIngredient]:
     facts_by_id = get_library().facts_by_id
     rows = db.session.execute(
         sa.select(ProductIngredient.__table__)
-        .where(ProductIngredient.product_id.in_(product_ids))
-        .order_by(ProductIngredient.product_id, ProductIngredient.label_index)
+        .where(ProductIngredient.product_id == product_id)
+        .order_by(ProductIngredient.label_index)
     )
-    labels: dict[uuid.UUID, list[LabelIngredient]] = {product_id: [] for product_id in product_ids}
-    for row in rows:
-        facts = facts_by_id.get(row.ingredient_id)
-        labels[row.product_id].append(
-            LabelIngredient(
-                row.raw_text, facts, row.is_corrected, row.is_may_contain, frozenset(row.sources)
-            )
+    return [
+        LabelIngredient(
+            raw_text=row.raw_text,
+            facts=facts_by_id.get(row.ingredient_id),
+            is_corrected=row.is_corrected,
+            is_may_contain=row.is_may_contain,
+            sources=frozenset(row.sources),
         )
-    return labels
+        for row in rows
+    ]
+
+
+def load_avoided_ingredients(
+    product_ids: Collection[uuid.UUID],
+) -> dict[uuid.UUID, list[IngredientFacts]]:
+    """Return each product's ingredients that a Journey avoids, in label order."""
+    avoided_by_id = get_library().journey_avoided_by_id
+    rows = db.session.execute(
+        sa.select(ProductIngredient.product_id, ProductIngredient.ingredient_id)
+        .where(ProductIngredient.product_id == build_any_id(product_ids))
+        .where(ProductIngredient.ingredient_id == build_any_id(avoided_by_id))
+        .order_by(ProductIngredient.label_index)
+    )
+    ingredients: dict[uuid.UUID, list[IngredientFacts]] = {key: [] for key in product_ids}
+    for product_id, ingredient_id in rows:
+        ingredients[product_id].append(avoided_by_id[ingredient_id])
+    return ingredients

@@ -69,7 +69,11 @@ def load_shelf(
     if not items:
         return []
 
-    packs = {row.ShelfItem.id: pack for row in rows if (pack := build_pack(*row))}
+    packs = {
+        item.id: pack
+        for item, category, pack_size_ml in rows
+        if (pack := build_pack(item, category, pack_size_ml))
+    }
     forecasts = calculate_forecasts(packs, user.get_local_date())
     summaries = summarize_products(list({item.product_id for item in items}), context)
     products = {product.id: product for product in summaries}
