@@ -6,6 +6,8 @@ const path = require('node:path');
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_000_000;
+// Ionicons, and two weights of Cormorant Garamond. A package's index imports all of its fonts.
+const MAX_FONT_COUNT = 3;
 const NON_PRODUCTION_SOURCE = /^\/?(dev|e2e|tests|scripts)\//;
 
 function exportBundles() {
@@ -37,6 +39,10 @@ function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
 }
 
+function countFonts(sources) {
+  return sources.filter(source => /\.(ttf|otf)$/.test(source)).length;
+}
+
 function findProblems(sources, byteCount) {
   const problems = sources
     .filter(source => NON_PRODUCTION_SOURCE.test(source))
@@ -46,6 +52,9 @@ function findProblems(sources, byteCount) {
   }
   if (byteCount > MAX_BUNDLE_BYTES) {
     problems.push(`is larger than ${MAX_BUNDLE_BYTES} bytes`);
+  }
+  if (countFonts(sources) > MAX_FONT_COUNT) {
+    problems.push(`has more than ${MAX_FONT_COUNT} fonts`);
   }
   return problems;
 }
@@ -59,7 +68,7 @@ function checkBundle(platform) {
   const byteCount = fs.statSync(bundlePath).size;
 
   console.log(
-    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules`
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules, ${countFonts(sources)} fonts`
   );
   for (const problem of findProblems(sources, byteCount)) {
     console.error(`The ${platform} bundle ${problem}.`);

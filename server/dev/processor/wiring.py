@@ -40,10 +40,10 @@ def create_development_gateway(environ: Mapping[str, str]) -> hyperswitch.Hypers
     return hyperswitch.HyperswitchGateway(http_client, webhook_secret=WEBHOOK_SECRET)
 
 
-def post_webhook(url: str, body: bytes) -> None:
+def post_webhook(url: str, body: bytes, secret: str) -> None:
     headers = {
         "Content-Type": "application/json",
-        hyperswitch.SIGNATURE_HEADER: hyperswitch.sign_webhook(body, WEBHOOK_SECRET),
+        hyperswitch.SIGNATURE_HEADER: hyperswitch.sign_webhook(body, secret),
     }
     try:
         httpx.post(url, content=body, headers=headers, trust_env=False).raise_for_status()
@@ -56,7 +56,7 @@ def mount_fake_processor(app: Flask, environ: Mapping[str, str]) -> None:
     ledger = Ledger(
         Redis.from_url(environ["REDIS_URL"]),
         send_webhook=lambda body: threading.Thread(
-            target=post_webhook, args=(webhook_url, body), daemon=True
+            target=post_webhook, args=(webhook_url, body, WEBHOOK_SECRET), daemon=True
         ).start(),
     )
     processor = ProxyFix(create_processor_app(ledger), x_host=1)
