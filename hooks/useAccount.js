@@ -4,8 +4,11 @@ import { useApi, useAuth } from '../contexts/AuthContext';
 import { invalidateMatchQueries } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['User']} User */
+
 export const ACCOUNT_QUERY_KEY = ['account'];
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<User>} */
 export function useAccount() {
   const api = useApi();
   const { isSignedIn } = useAuth();

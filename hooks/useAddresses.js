@@ -4,6 +4,8 @@ import { useApi, useAuth } from '../contexts/AuthContext';
 import { QUOTE_QUERY_KEY } from './useCart';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Address']} Address */
+/** @typedef {import('../services/apiTypes').components['schemas']['Country']} Country */
+/** @typedef {import('../services/apiTypes').components['schemas']['AddressField']} AddressField */
 
 const ADDRESSES_QUERY_KEY = ['addresses'];
 
@@ -47,6 +49,7 @@ export function useDeleteAddress() {
   return useAddressMutation(addressId => api.delete(`/addresses/${addressId}`));
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<Country[]>} */
 export function useCountries() {
   const api = useApi();
 
@@ -57,7 +60,10 @@ export function useCountries() {
   });
 }
 
-/** The fields that addresses in `countryCode` have besides name and street. */
+/**
+ * The fields that addresses in `countryCode` have besides name and street.
+ * @returns {import('@tanstack/react-query').UseQueryResult<AddressField[]>}
+ */
 export function useCountryFields(countryCode) {
   const api = useApi();
 

@@ -5,7 +5,10 @@ import { createMatchQueryKey } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Article']} Article */
+/** @typedef {import('../services/apiTypes').components['schemas']['ArticleSummary']} ArticleSummary */
+/** @typedef {import('../services/apiTypes').components['schemas']['ArticlePage']} ArticlePage */
 
+/** @param {{pages: ArticlePage[]}} data */
 const mergePages = ({ pages }) => ({
   articles: pages.flatMap(page => page.articles),
   tags: pages[0].tags,
@@ -26,6 +29,7 @@ export function useArticles(filters) {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<ArticleSummary[]>} */
 export function useSuggestedArticles() {
   const api = useApi();
 

@@ -8,6 +8,7 @@ import {
 import { useApi, useAuth } from '../contexts/AuthContext';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Cart']} Cart */
+/** @typedef {import('../services/apiTypes').components['schemas']['Quote']} Quote */
 
 export const CART_QUERY_KEY = ['cart'];
 export const QUOTE_QUERY_KEY = [...CART_QUERY_KEY, 'quote'];
@@ -26,7 +27,10 @@ export function useCart(options) {
   });
 }
 
-/** The cart's total with shipping to `addressId`, which may be undefined. */
+/**
+ * The cart's total with shipping to `addressId`, which may be undefined.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Quote>}
+ */
 export function useQuote(addressId, { enabled }) {
   const api = useApi();
 

@@ -5,8 +5,11 @@ import { useApi, useAuth } from '../contexts/AuthContext';
 import { invalidateMatchQueries } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['Exclusions']} Exclusions */
+
 const EXCLUSIONS_QUERY_KEY = ['exclusions'];
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<Exclusions>} */
 export function useExclusions() {
   const api = useApi();
   const { isSignedIn } = useAuth();

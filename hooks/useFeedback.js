@@ -3,7 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import { useUploadPhoto } from './useUploadPhoto';
 
-/** A mutation that uploads the screenshot, if any, and then sends the feedback. */
+/** @typedef {import('../services/apiTypes').components['schemas']['FeedbackReceipt']} FeedbackReceipt */
+
+/**
+ * A mutation that uploads the screenshot, if any, and then sends the feedback.
+ * @returns {import('@tanstack/react-query').UseMutationResult<FeedbackReceipt>}
+ */
 export function useSendFeedback() {
   const api = useApi();
   const upload = useUploadPhoto('feedback');

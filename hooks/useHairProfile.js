@@ -12,6 +12,10 @@ import {
 } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['HairProfile']} HairProfile */
+/** @typedef {import('../services/apiTypes').components['schemas']['HistoryPage']} HistoryPage */
+/** @typedef {import('../services/apiTypes').components['schemas']['HairTestLevels']} HairTestLevels */
+
 // Whatever makes a profile version also invalidates the match queries.
 const PROFILE_QUERY_KEY = createMatchQueryKey('hairProfile');
 const HISTORY_QUERY_KEY = createMatchQueryKey('profileHistory');
@@ -28,7 +32,10 @@ async function fetchProfile(api, signal) {
   }
 }
 
-/** The current profile, which is null before the first scan. */
+/**
+ * The current profile, which is null before the first scan.
+ * @returns {import('@tanstack/react-query').UseQueryResult<HairProfile | null>}
+ */
 export function useHairProfile() {
   const api = useApi();
   const { isSignedIn } = useAuth();
@@ -41,6 +48,7 @@ export function useHairProfile() {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<{pages: HistoryPage[]}>} */
 export function useProfileHistory() {
   const api = useApi();
 
@@ -57,6 +65,7 @@ export function useProfileHistory() {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<HairTestLevels>} */
 export function useHairTestLevels() {
   const api = useApi();
 

@@ -4,7 +4,12 @@ import { useApi, useAuth } from '../contexts/AuthContext';
 import { createMatchQueryKey } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 
-/** The top matches of every category and the Journey's progress, in one request. */
+/** @typedef {import('../services/apiTypes').components['schemas']['Home']} Home */
+
+/**
+ * The top matches of every category and the Journey's progress, in one request.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Home>}
+ */
 export function useHome() {
   const api = useApi();
   const { isSignedIn } = useAuth();

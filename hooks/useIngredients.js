@@ -4,6 +4,8 @@ import { useApi } from '../contexts/AuthContext';
 import { persistQueryIn } from '../services/queryPersistence';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Ingredient']} Ingredient */
+/** @typedef {import('../services/apiTypes').components['schemas']['IngredientSummary']} IngredientSummary */
+/** @typedef {import('../services/apiTypes').components['schemas']['RubricRow']} RubricRow */
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Ingredient>} */
 export function useIngredient(ingredientId) {
@@ -17,6 +19,7 @@ export function useIngredient(ingredientId) {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<IngredientSummary[]>} */
 export function useIngredientSearch(search) {
   const api = useApi();
 
@@ -29,6 +32,7 @@ export function useIngredientSearch(search) {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<RubricRow[]>} */
 export function useSafetyRubric() {
   const api = useApi();
 

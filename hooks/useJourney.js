@@ -5,8 +5,12 @@ import { createMatchQueryKey } from '../services/matchQueries';
 import { persistQueryIn } from '../services/queryPersistence';
 import { useMatchMutation } from './useMatchMutation';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['JourneyOverview']} JourneyOverview */
+/** @typedef {import('../services/apiTypes').components['schemas']['AvoidList']} AvoidList */
+
 const JOURNEY_QUERY_KEY = createMatchQueryKey('journey');
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<JourneyOverview>} */
 export function useJourney() {
   const api = useApi();
   const { isSignedIn } = useAuth();
@@ -19,11 +23,12 @@ export function useJourney() {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<AvoidList>} */
 export function useAvoidList() {
   const api = useApi();
 
   return useQuery({
-    queryKey: ['avoid-list'],
+    queryKey: ['avoidList'],
     queryFn: ({ signal }) => api.get('/journey/avoid-list', { signal }),
     ...persistQueryIn('account'),
   });

@@ -3,7 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useApi } from '../contexts/AuthContext';
 import { createMatchQueryKey } from '../services/matchQueries';
 
-/** A query, because the analysis writes nothing and follows the user's profile. */
+/** @typedef {import('../services/apiTypes').components['schemas']['LabelAnalysis']} LabelAnalysis */
+
+/**
+ * A query, because the analysis writes nothing and follows the user's profile.
+ * @returns {import('@tanstack/react-query').UseQueryResult<LabelAnalysis>}
+ */
 export function useLabelAnalysis(text) {
   const api = useApi();
 

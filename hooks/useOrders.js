@@ -43,6 +43,7 @@ function useLiveOrders() {
   useSocketEvents({ order_updated: refetchOrders, connect: refetchOrders });
 }
 
+/** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<Order[]>} */
 export function useOrders() {
   const api = useApi();
   const { isSignedIn } = useAuth();

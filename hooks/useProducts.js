@@ -11,10 +11,13 @@ import { persistQueryIn } from '../services/queryPersistence';
 import { useIsOnline } from './useIsOnline';
 
 /** @typedef {import('../services/apiTypes').components['schemas']['Product']} Product */
+/** @typedef {import('../services/apiTypes').components['schemas']['ProductSummary']} ProductSummary */
+/** @typedef {import('../services/apiTypes').components['schemas']['CatalogPage']} CatalogPage */
 
 // A refetch reloads every page that the user has scrolled through.
 const CATALOG_STALE_TIME_MS = 5 * 60 * 1000;
 
+/** @param {{pages: CatalogPage[]}} data */
 function selectCatalog({ pages }) {
   const { totalCount, correctedSearch, currency } = pages[0];
   const products = pages.flatMap(page => page.products);
@@ -52,6 +55,7 @@ export function useProduct(productId) {
   });
 }
 
+/** @returns {import('@tanstack/react-query').UseMutationResult<ProductSummary>} */
 export function useBarcodeLookup() {
   const api = useApi();
 

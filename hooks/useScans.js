@@ -12,6 +12,7 @@ function createScanQueryKey(scanId) {
   return [...SCANS_QUERY_KEY, scanId];
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<Scan>} */
 export function useScan(scanId) {
   const api = useApi();
 

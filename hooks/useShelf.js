@@ -14,6 +14,7 @@ export function listFinishFirstItems({ items, finishFirstItemIds }) {
   return items.filter(item => finishFirstItemIds.includes(item.id));
 }
 
+/** @returns {import('@tanstack/react-query').UseQueryResult<Shelf>} */
 export function useShelf() {
   const api = useApi();
   const { isSignedIn } = useAuth();

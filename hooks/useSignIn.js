@@ -4,6 +4,10 @@ import { useApi, useAuth } from '../contexts/AuthContext';
 import { toApiError } from '../services/apiError';
 import { ACCOUNT_QUERY_KEY } from './useAccount';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['CodeReceipt']} CodeReceipt */
+/** @typedef {import('../services/apiTypes').components['schemas']['User']} User */
+
+/** @returns {import('@tanstack/react-query').UseMutationResult<CodeReceipt>} */
 export function useRequestCode() {
   const api = useApi();
   return useMutation({
@@ -11,7 +15,10 @@ export function useRequestCode() {
   });
 }
 
-/** Signs in with `{ email, code }`, and resolves to the account. */
+/**
+ * Signs in with `{ email, code }`, and resolves to the account.
+ * @returns {import('@tanstack/react-query').UseMutationResult<User>}
+ */
 export function useVerifyCode() {
   const api = useApi();
   const { signIn } = useAuth();

@@ -6,6 +6,8 @@ import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { uploadMedia } from '../services/mediaUpload';
 import { preparePhotoPart } from '../services/photos';
 
+/** @typedef {import('../services/apiTypes').components['schemas']['UploadedImage']} UploadedImage */
+
 /** Whether the photo itself is at fault, so that a retry cannot succeed. */
 export function isPhotoRejected(error) {
   return (
@@ -17,6 +19,7 @@ export function isPhotoRejected(error) {
 /**
  * A mutation that uploads the photo at a local URI, with `progress` in 0..1.
  * @param {'scan' | 'check_in' | 'feedback'} purpose
+ * @returns {import('@tanstack/react-query').UseMutationResult<UploadedImage> & {progress: number}}
  */
 export function useUploadPhoto(purpose) {
   const api = useApi();
