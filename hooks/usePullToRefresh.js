@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { sizes } from '../theme';
 import { useIsOnline } from './useIsOnline';
 
 /** Returns the `refreshControl` element of a scroll view, if it can refresh. */
-export function usePullToRefresh(onRefresh, topOffset) {
+export function usePullToRefresh(onRefresh) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -26,7 +27,7 @@ export function usePullToRefresh(onRefresh, topOffset) {
       // A refetch stays paused, and its promise pending, while offline.
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
-      progressViewOffset={topOffset}
+      progressViewOffset={sizes.header}
       tintColor={colors.contentAccent}
       colors={[colors.contentAccent]}
       progressBackgroundColor={colors.surfaceRaised}

@@ -3,7 +3,7 @@ import { Button, showErrorToast, showToast } from '../ui';
 import { ViewShelfButton } from './ViewShelfButton';
 
 /** Puts the products of a delivered order on the shelf, unopened. */
-export function AddOrderToShelfButton({ orderId, style }) {
+export function AddOrderToShelfButton({ orderId }) {
   const { data: shelf } = useShelf();
   const addDelivery = useAddDelivery();
 
@@ -15,14 +15,13 @@ export function AddOrderToShelfButton({ orderId, style }) {
   }
 
   if (shelf?.items.some(item => item.orderId === orderId)) {
-    return <ViewShelfButton style={style} />;
+    return <ViewShelfButton />;
   }
   return (
     <Button
       label='Put these on my shelf'
       isBusy={addDelivery.isPending}
       onPress={handlePress}
-      style={style}
     />
   );
 }

@@ -6,7 +6,7 @@ import { SaveLabelSheet } from './SaveLabelSheet';
 import { ViewShelfButton } from './ViewShelfButton';
 
 /** Saves a checked label to the shelf as a private product. */
-export function SaveLabelButton({ labelText, barcode, style }) {
+export function SaveLabelButton({ labelText, barcode }) {
   const requireSignIn = useRequireSignIn();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [savedLabelText, setSavedLabelText] = useState(null);
@@ -17,14 +17,13 @@ export function SaveLabelButton({ labelText, barcode, style }) {
     showToast('Saved to your shelf');
   }
 
-  if (savedLabelText === labelText) return <ViewShelfButton style={style} />;
+  if (savedLabelText === labelText) return <ViewShelfButton />;
 
   return (
     <>
       <Button
         label='Save to my shelf'
         onPress={() => requireSignIn(() => setIsSheetOpen(true))}
-        style={style}
       />
       {isSheetOpen && (
         <SaveLabelSheet

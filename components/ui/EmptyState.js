@@ -12,7 +12,7 @@ export function EmptyState({
   title,
   message,
   actionLabel,
-  actionVariant = 'primary',
+
   onActionPress,
   children,
 }) {
@@ -45,7 +45,7 @@ export function EmptyState({
         {actionLabel ? (
           <Button
             label={actionLabel}
-            variant={actionVariant}
+
             onPress={onActionPress}
           />
         ) : null}
@@ -61,24 +61,18 @@ export function ErrorState({ error, onRetry }) {
       illustration='error'
       title="That didn't load"
       message={error?.message}
-      actionLabel={onRetry && 'Retry'}
+      actionLabel='Retry'
       onActionPress={() => onRetry()}
     />
   );
 }
 
-export function OfflineState({
-  message = 'This page will load as soon as you are back online.',
-  onRetry,
-}) {
+export function OfflineState() {
   return (
     <EmptyState
       illustration='offline'
       title='No connection'
-      message={message}
-      actionLabel={onRetry && 'Retry'}
-      actionVariant='secondary'
-      onActionPress={() => onRetry()}
+      message='This page will load as soon as you are back online.'
     />
   );
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHeaderScroll } from '../../hooks/useHeaderScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from './Button';
 import { QueryFallback } from './QueryView';
 import { ScreenFrame } from './ScreenFrame';
@@ -13,20 +13,14 @@ import { ScreenFrame } from './ScreenFrame';
 export function ListScreen({
   title,
   headerActions,
-  onBack,
-  hasBackButton,
-  actionBar,
   query,
-  onRefresh = query.refetch,
   header,
-  footer,
   skeleton,
   empty,
-  contentStyle,
   ...listProps
 }) {
   const { isHeaderHidden, handleScroll } = useHeaderScroll();
-  const refreshControl = usePullToRefresh(onRefresh, sizes.header);
+  const refreshControl = usePullToRefresh(query.refetch);
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -38,9 +32,7 @@ export function ListScreen({
     <ScreenFrame
       title={title}
       headerActions={headerActions}
-      onBack={onBack}
-      hasBackButton={hasBackButton}
-      actionBar={actionBar}
+
       isHeaderHidden={isHeaderHidden}
     >
       {contentPadding => (
@@ -53,11 +45,7 @@ export function ListScreen({
           refreshControl={refreshControl}
           onEndReached={handleEndReached}
           onEndReachedThreshold={1.5}
-          contentContainerStyle={{
-            ...styles.content,
-            ...contentPadding,
-            ...contentStyle,
-          }}
+          contentContainerStyle={{ ...styles.content, ...contentPadding }}
           ItemSeparatorComponent={ItemSeparator}
           ListHeaderComponent={
             header ? <View style={styles.header}>{header}</View> : null
@@ -72,7 +60,6 @@ export function ListScreen({
           ListFooterComponent={
             <View style={styles.footer}>
               <NextPageStatus query={query} />
-              {footer}
             </View>
           }
           {...listProps}
@@ -115,5 +102,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.cardGap, paddingBottom: spacing.cardGap },
   separator: { height: spacing.cardGap },
-  footer: { gap: spacing.cardGap, paddingTop: spacing.cardGap },
+  footer: { paddingTop: spacing.cardGap },
 });

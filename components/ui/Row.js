@@ -90,6 +90,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
           accessible
           // Switch does not translate `aria-label` for the native view.
           accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}

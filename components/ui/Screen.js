@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useHeaderScroll } from '../../hooks/useHeaderScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { FormScrollView } from './FormScrollView';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -15,7 +15,7 @@ export function Screen({
   ...frameProps
 }) {
   const { isHeaderHidden, handleScroll } = useHeaderScroll();
-  const refreshControl = usePullToRefresh(onRefresh, sizes.header);
+  const refreshControl = usePullToRefresh(onRefresh);
 
   return (
     <ScreenFrame isHeaderHidden={isHeaderHidden} {...frameProps}>
@@ -40,15 +40,12 @@ export function Screen({
  * a focused field is scrolled into the area that is really visible.
  */
 export function FormScreen({
-  onRefresh,
   scrollRef,
   contentStyle,
   stickyHeaderIndices,
   children,
   ...frameProps
 }) {
-  const refreshControl = usePullToRefresh(onRefresh, 0);
-
   return (
     <ScreenFrame {...frameProps}>
       {({ paddingTop, paddingBottom }) => (
@@ -65,7 +62,6 @@ export function FormScreen({
         >
           <FormScrollView
             scrollRef={scrollRef}
-            refreshControl={refreshControl}
             stickyHeaderIndices={stickyHeaderIndices}
             contentContainerStyle={[
               styles.content,

@@ -14,7 +14,6 @@ export function Stepper({
   step = 1,
   unit = '',
   onChange,
-  disabled = false,
 }) {
   const styles = useStyles(createStyles);
 
@@ -30,7 +29,7 @@ export function Stepper({
         icon='remove'
         label={`Decrease ${label}`}
         variant='plain'
-        disabled={disabled || value <= minimum}
+        disabled={value <= minimum}
         onPress={() => changeValue(value - step)}
       />
       <Text
@@ -46,7 +45,7 @@ export function Stepper({
         icon='add'
         label={`Increase ${label}`}
         variant='plain'
-        disabled={disabled || value >= maximum}
+        disabled={value >= maximum}
         onPress={() => changeValue(value + step)}
       />
     </View>

@@ -24,7 +24,6 @@ export function TextField({
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const { colors, isDark } = useTheme();
@@ -62,7 +61,6 @@ export function TextField({
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           error && styles.invalid,
-          inputStyle,
         ]}
         {...inputProps}
       />

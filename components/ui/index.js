@@ -6,7 +6,7 @@ export { Chip, ChipRow } from './Chip';
 export { ChoiceGroup } from './ChoiceGroup';
 export { DebouncedSearchField } from './DebouncedSearchField';
 export { Dialog } from './Dialog';
-export { EmptyState, ErrorState, OfflineState } from './EmptyState';
+export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';
 export { FieldError } from './FieldError';
 export { goBack, Header, HeaderButton } from './Header';

@@ -9,17 +9,11 @@ export const TRESS_PATH =
   'M62 24C52 32 52 39 58 46C64 52 71 58 69 71C77 58 72 50 65 43C59 37 58 32 62 24Z' +
   'M31 34C24 45 28 54 37 59C41 61 45 62 48 65C45 58 38 56 34 51C30 46 29 41 31 34Z';
 
-export function BrandMark({ size = 64, label, style }) {
+export function BrandMark({ size = 64, style }) {
   const { colors } = useTheme();
 
   return (
-    <Drawing
-      label={label}
-      width={size}
-      height={size}
-      viewBox='0 0 100 100'
-      style={style}
-    >
+    <Drawing width={size} height={size} viewBox='0 0 100 100' style={style}>
       <Circle cx={50} cy={50} r={50} fill={colors.actionPrimary} />
       <Path d={TRESS_PATH} fill={colors.surfacePage} />
     </Drawing>

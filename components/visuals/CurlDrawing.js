@@ -65,18 +65,12 @@ const STRANDS = [
   { transform: 'translate(51.5 8) scale(0.92)', opacity: 0.55 },
 ];
 
-/** `color` is a color token name. */
-export function CurlDrawing({
-  pattern,
-  height = HEIGHT,
-  color = 'contentAccent',
-  style,
-}) {
+export function CurlDrawing({ pattern, height = HEIGHT }) {
   const { colors } = useTheme();
   const { description, path, strokeWidth } = PATTERNS[pattern];
   const paint = strokeWidth
-    ? { fill: 'none', stroke: colors[color], strokeWidth }
-    : { fill: colors[color] };
+    ? { fill: 'none', stroke: colors.contentAccent, strokeWidth }
+    : { fill: colors.contentAccent };
 
   return (
     <Drawing
@@ -84,7 +78,6 @@ export function CurlDrawing({
       width={(height * WIDTH) / HEIGHT}
       height={height}
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      style={style}
     >
       {STRANDS.map(strand => (
         <Path
