@@ -7,7 +7,7 @@ export default function NotFoundRoute() {
     <Screen title='Not found'>
       <EmptyState
         illustration='search'
-        title="We can't find that page"
+        title='We can’t find that page'
         message='The link may be out of date.'
         actionLabel='Go to Tresswise'
         onActionPress={() => router.replace('/')}

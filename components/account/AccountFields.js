@@ -37,6 +37,21 @@ export function toAccountChanges({ displayName, gender, chemicallyTreated }) {
 export function AccountFields({ form: { control, setFocus } }) {
   return (
     <>
+      <Controller
+        control={control}
+        name='chemicallyTreated'
+        rules={TREATMENT_RULES}
+        render={({ field, fieldState }) => (
+          <ChoiceGroup
+            label='Is your hair coloured or chemically treated?'
+            layout='row'
+            options={TREATMENT_OPTIONS}
+            value={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <FormTextField
         control={control}
         name='displayName'
@@ -57,21 +72,6 @@ export function AccountFields({ form: { control, setFocus } }) {
         placeholder='In your own words'
         maxLength={MAX_TEXT_LENGTH}
         enterKeyHint='done'
-      />
-      <Controller
-        control={control}
-        name='chemicallyTreated'
-        rules={TREATMENT_RULES}
-        render={({ field, fieldState }) => (
-          <ChoiceGroup
-            label='Is your hair coloured or chemically treated?'
-            layout='row'
-            options={TREATMENT_OPTIONS}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
       />
     </>
   );

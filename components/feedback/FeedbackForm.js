@@ -104,7 +104,7 @@ export function FeedbackForm({ onSent }) {
       {isOnline && sendFeedback.isError && (
         <Notice tone='critical' message={describeFailure(sendFeedback)} />
       )}
-      <PageHeading title="We're listening" />
+      <PageHeading title='We’re listening' />
       <Card>
         <ChipRow isWrapped>
           {Object.entries(CATEGORIES).map(([value, { label }]) => (

@@ -22,6 +22,7 @@ export function LeaveDialog({ isEnabled, title, message, cancelLabel }) {
       message={message}
       confirmLabel='Leave'
       cancelLabel={cancelLabel}
+      isDestructive
       onConfirm={leaveScreen}
       onCancel={() => setBlockedAction(null)}
     />

@@ -10,6 +10,7 @@ import {
   getValueLabel,
   TEST_TYPES,
 } from '../../utils/hairFeatures';
+import { createSequenceHref } from '../hairTests/navigation';
 import { Button, Card, Notice, Text } from '../ui';
 import { CurlDrawing } from '../visuals';
 
@@ -37,6 +38,8 @@ export function ProfileSummary({ profile }) {
       {unknownTests.length > 0 && (
         <Notice
           message={`Matches show lower confidence until you test your ${formatList(unknownTests)}.`}
+          actionLabel='Test now'
+          onActionPress={() => router.push(createSequenceHref(unknownTests[0]))}
         />
       )}
       <Button label='See my matches' onPress={() => router.navigate('/home')} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCompactScreen } from '../../hooks/useCompactScreen';
 import { useCountdown } from '../../hooks/useCountdown';
 import {
   useHairTestLevels,
@@ -30,6 +31,7 @@ import { TestTimer } from './TestTimer';
 
 /** One guided test. `testNumber` is null outside the sequence of all three. */
 export function HairTest({ testType, testNumber, onDone }) {
+  const isCompact = useCompactScreen();
   const guide = TEST_GUIDES[testType];
   const savedLevel = useHairTestLevels().data?.[testType] ?? 'unknown';
   const recordAnswer = useRecordHairTest();
@@ -99,7 +101,11 @@ export function HairTest({ testType, testNumber, onDone }) {
         align='center'
       />
       <View style={styles.illustration}>
-        <TestIllustration testType={testType} level={level ?? 'medium'} />
+        <TestIllustration
+          testType={testType}
+          level={level ?? 'medium'}
+          height={isCompact ? 132 : 200}
+        />
       </View>
       <TestSteps steps={guide.steps} />
       <TestTimer countdown={countdown} hint={guide.timerHint} />
@@ -149,7 +155,11 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.compact,
   },
   later: { flexShrink: 1, paddingHorizontal: 0 },
-  illustration: { alignItems: 'center', marginVertical: -spacing.lg },
+  illustration: {
+    alignItems: 'center',
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.xs,
+  },
   actions: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -41,7 +41,7 @@ export function BarcodeCamera({ onScan }) {
     return (
       <Notice
         tone='caution'
-        title="The camera didn't start"
+        title='The camera didn’t start'
         message='You can type the number instead.'
       />
     );

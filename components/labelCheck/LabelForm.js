@@ -27,7 +27,7 @@ export function LabelForm({ text, onChangeText, onSubmit }) {
 
   return (
     <>
-      <PageHeading title="What's in the bottle?" />
+      <PageHeading title='What’s in the bottle?' />
       <TextField
         multiline
         label='Ingredient list'

@@ -49,7 +49,7 @@ export function ProfileSetupScreen() {
   function submitForm({ opensScan }) {
     return form.handleSubmit(
       values => saveProfile(values, opensScan),
-      () => scrollRef.current?.scrollToEnd()
+      () => scrollRef.current?.scrollTo({ y: 0 })
     )();
   }
 
@@ -72,7 +72,7 @@ export function ProfileSetupScreen() {
       <PageHeading
         overline='Before we look'
         title='A little about you'
-        description='One answer shapes your matches. The rest is up to you.'
+        description='Only the first answer is needed.'
       />
       <Card style={styles.card}>
         <AccountFields form={form} />

@@ -48,7 +48,7 @@ function RoutineSteps({ steps }) {
         <ReviewNote
           subject={
             unreviewedCount === steps.length
-              ? 'This advice'
+              ? undefined
               : 'Steps that name no reviewer'
           }
         />

@@ -8,7 +8,7 @@ const DENIED_TEXT = {
 };
 
 const FAILED_TEXT = {
-  title: "The camera didn't start",
+  title: 'The camera didn’t start',
   message:
     'Another app may be using it. Try again, or use a photo you already have.',
 };

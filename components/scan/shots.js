@@ -7,11 +7,11 @@ export const SHOTS = [
   {
     label: 'Length',
     title: 'Along the length',
-    hint: 'Fill the frame from the side or back.',
+    hint: 'Optional. From the side or the back.',
   },
   {
     label: 'Ends',
     title: 'Close to the ends',
-    hint: "Hold them a hand's length from the camera.",
+    hint: "Optional. A hand's length from the camera.",
   },
 ];

@@ -14,7 +14,7 @@ const REJECTIONS = {
     message: 'Hold the phone still and give it a moment to focus on your hair.',
   },
   unreadable: {
-    title: "We couldn't get that photo",
+    title: 'We couldn’t get that photo',
     message: 'Please take it again, or pick another from your gallery.',
   },
 };
@@ -65,7 +65,7 @@ export function useScanPhotos() {
   function rejectPhotos(rejectedUris, message) {
     setUris(uris.map(uri => (rejectedUris.includes(uri) ? null : uri)));
     setShotIndex(uris.indexOf(rejectedUris[0]));
-    showRejection({ title: "Let's try again", message, uri: rejectedUris[0] });
+    showRejection({ title: 'Let’s try again', message, uri: rejectedUris[0] });
   }
 
   return {

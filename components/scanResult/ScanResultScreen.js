@@ -91,7 +91,7 @@ function CheckReminder({ scan, isPatternMissing }) {
     <Text variant='caption' color='statusCaution' align='center'>
       {isPatternMissing
         ? 'Pick your pattern to continue'
-        : `${questions} can sharpen your matches`}
+        : `${questions} below can sharpen your matches`}
     </Text>
   );
 }

@@ -73,7 +73,7 @@ function ShelfContent({ shelf }) {
           tone='positive'
           icon='leaf'
           title={describeFinishFirst(finishFirstItems)}
-          message='Suggestions return at two weeks left.'
+          message='We suggest a new one when two weeks are left.'
         />
       )}
       <ShelfItems

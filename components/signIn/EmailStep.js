@@ -61,7 +61,7 @@ export function EmailStep({ sentCode, onCodeSent, onCodeReused }) {
     >
       <PageHeading
         overline='Welcome'
-        title="What's your email?"
+        title='What’s your email?'
         description="We'll send a code that signs you in or creates your account."
       />
       <FormTextField

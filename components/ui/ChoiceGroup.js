@@ -66,7 +66,9 @@ function ChoiceTile({ option, isSelected, isStacked, disabled, onPress }) {
       style={[
         styles.tile,
         isStacked ? styles.stackedTile : styles.rowTile,
-        !isStacked && option.illustration && styles.picturedTile,
+        !isStacked &&
+          (option.illustration || option.description) &&
+          styles.topAlignedTile,
         isSelected && styles.selected,
       ]}
     >
@@ -116,7 +118,7 @@ const createStyles = ({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  picturedTile: { justifyContent: 'flex-start' },
+  topAlignedTile: { justifyContent: 'flex-start' },
   stackedTile: {
     flexDirection: 'row',
     gap: spacing.cardGap,

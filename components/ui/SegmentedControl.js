@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
-import { radii, sizes, spacing } from '../../theme';
+import { hairlineWidth, radii, sizes, spacing } from '../../theme';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,6 +46,8 @@ const createStyles = ({ colors, shadows, isDark }) => ({
     flexDirection: 'row',
     padding: spacing.xxs,
     borderRadius: radii.round,
+    borderWidth: hairlineWidth,
+    borderColor: colors.borderSubtle,
     backgroundColor: isDark ? colors.surfaceRaised : colors.surfaceInset,
   },
   segment: {

@@ -44,6 +44,12 @@ captureScreen('catalog', {
   endpoint: 'GET /products',
   states: {
     guest: { isGuest: true, path: '/catalog', readyText: 'A to Z' },
+    ad: {
+      act: ({ page }) =>
+        page
+          .getByRole('link', { name: /^Advertisement/ })
+          .evaluate(ad => ad.scrollIntoView({ block: 'center' })),
+    },
     filters: {
       act: ({ page }) => page.getByRole('button', { name: 'Filters' }).click(),
     },

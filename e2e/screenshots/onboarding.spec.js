@@ -29,7 +29,7 @@ captureScreen('onboarding', {
 captureScreen('sign-in', {
   path: '/sign-in',
   isGuest: true,
-  readyText: "What's your email?",
+  readyText: 'What’s your email?',
   states: {
     'invalid-email': { act: ({ page }) => requestCode(page, 'amara@') },
     offline: {
@@ -67,8 +67,15 @@ captureScreen('profile-setup', {
   },
 });
 
+captureScreen('crash', {
+  path: '/home',
+  // Home cannot render a reply without rows.
+  replies: { 'GET /home': {} },
+  readyText: 'Something got tangled',
+});
+
 captureScreen('not-found', {
   path: '/no-such-page',
   isGuest: true,
-  readyText: "We can't find that page",
+  readyText: 'We can’t find that page',
 });

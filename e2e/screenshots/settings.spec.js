@@ -69,7 +69,7 @@ captureScreen('settings-sheets', {
 
 captureScreen('feedback', {
   path: '/feedback',
-  readyText: "We're listening",
+  readyText: 'We’re listening',
   states: {
     guest: { isGuest: true },
     invalid: { act: ({ page }) => pressButton(page, 'Send') },

@@ -22,6 +22,16 @@ test('asks a guest to sign in', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+test('the summary opens the first missing test', async () => {
+  const { user } = await renderProfile(
+    buildHairProfile({ elasticity: 'unknown' })
+  );
+
+  await user.press(await screen.findByRole('button', { name: 'Test now' }));
+
+  expect(screen).toHavePathname('/hair-tests/elasticity');
+});
+
 test('invites a first scan', async () => {
   const { user } = await renderProfile(replyWithError(404, 'no_profile', ''));
 

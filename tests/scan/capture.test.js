@@ -88,7 +88,7 @@ test('explains a photo that cannot be read', async () => {
 
   await pressButton('Pick from gallery');
 
-  expect(screen.getByText("We couldn't get that photo")).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t get that photo')).toBeOnTheScreen();
 });
 
 test('stays on the shot when the gallery is cancelled', async () => {

@@ -16,7 +16,7 @@ def seed_ads() -> None:
     db.session.flush()
     db.session.add(
         Ad(
-            title="What's in that bottle?",
+            title="What’s in that bottle?",
             message="Scan any barcode or paste a label, wherever you bought it.",
             action_label="Check a label",
             target_path="/label-check",
