@@ -1,6 +1,7 @@
 from tests.support.factories import ProductFactory
 from tests.support.matching import create_coily_profile
 from tresswise.database import db
+from tresswise.ingredients.library import IngredientLibrary
 from tresswise.ingredients.models import IngredientAlias
 from tresswise.ingredients.operations import publish_library_change
 from tresswise.products.tasks import reindex_stale_products
@@ -47,3 +48,7 @@ def test_new_alias_resolves_the_entry_in_existing_products(guest_client, small_l
 
     entries = guest_client.get(f"/products/{product.id}").json["ingredients"]
     assert [entry["inciName"] for entry in entries] == ["AQUA", "SHEA BUTTER"]
+
+
+def test_alias_of_an_ingredient_added_during_the_load_is_left_out():
+    assert IngredientLibrary([], {"Water": "AQUA"}).names == {}

@@ -63,7 +63,9 @@ class IngredientLibrary:
         """`aliases` maps each alias to an INCI name."""
         self.facts_by_inci_name = {facts.inci_name: facts for facts in ingredients}
         self.facts_by_id = {facts.id: facts for facts in self.facts_by_inci_name.values()}
-        names = [*aliases.items(), *((name, name) for name in sorted(self.facts_by_inci_name))]
+        # An alias that was committed after `ingredients` were read can name an unknown ingredient.
+        names = [pair for pair in aliases.items() if pair[1] in self.facts_by_inci_name]
+        names += [(name, name) for name in sorted(self.facts_by_inci_name)]
         # Of two names with the same lookup key the later wins, so those of rated ingredients go
         # last. A bare name from an inventory then cannot shadow a rated ingredient's alias.
         names.sort(key=lambda pair: self.facts_by_inci_name[pair[1]].safety_score is not None)
