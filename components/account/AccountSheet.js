@@ -35,9 +35,7 @@ export function AccountSheet({ account, onClose }) {
       onClose={onClose}
     >
       <AccountFields form={form} />
-      <Text variant='caption'>
-        Changing this answer updates your hair profile and your matches.
-      </Text>
+      <Text variant='caption'>Your name and gender never affect a match.</Text>
     </FormSheet>
   );
 }

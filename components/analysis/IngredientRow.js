@@ -22,7 +22,9 @@ export function IngredientRow({ entry, isJourneyActive }) {
   const { ingredientId, displayName, rawText, safetyScore } = entry;
   const badges = listBadges(entry, isJourneyActive);
   const role = ingredientId ? entry.function : 'Not recognised';
-  const hasOtherLabelName = rawText.toUpperCase() !== displayName.toUpperCase();
+  const nameWithoutAbbreviation = displayName.replace(/ \(\w+\)$/, '');
+  const hasOtherLabelName =
+    rawText.toUpperCase() !== nameWithoutAbbreviation.toUpperCase();
 
   return (
     <Row

@@ -34,7 +34,7 @@ export function LabelWarnings({ analysis }) {
       {excludedNames.length > 0 && (
         <Notice
           tone='critical'
-          icon='hand-left'
+          icon='ban'
           title='Contains something you exclude'
           message={`The label lists ${formatList(excludedNames)}. We won't recommend it to you.`}
           actionLabel='My exclusions'

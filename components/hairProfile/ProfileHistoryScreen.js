@@ -33,6 +33,19 @@ function ProfileHistory() {
   const historyQuery = useProfileHistory();
   const entries = historyQuery.data?.pages.flatMap(page => page.entries) ?? [];
 
+  if (historyQuery.data && entries.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          illustration='scan'
+          title='Nothing here yet'
+          message='Your history starts with your first scan.'
+          actionLabel='Scan my hair'
+          onActionPress={() => router.push('/scan')}
+        />
+      </Screen>
+    );
+  }
   return (
     <ListScreen
       title={TITLE}
@@ -51,15 +64,6 @@ function ProfileHistory() {
         )
       }
       skeleton={<SkeletonList count={4} height={120} />}
-      empty={
-        <EmptyState
-          illustration='scan'
-          title='Nothing here yet'
-          message='Your history starts with your first scan.'
-          actionLabel='Scan my hair'
-          onActionPress={() => router.push('/scan')}
-        />
-      }
     />
   );
 }

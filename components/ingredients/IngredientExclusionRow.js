@@ -30,7 +30,7 @@ function ExclusionControl({ ingredient, savedExclusions }) {
   if (excludingGroup) {
     return (
       <Row
-        icon='hand-left-outline'
+        icon='ban-outline'
         title='You exclude this'
         subtitle={`It is in the group ${excludingGroup.title}`}
         onPress={() => router.push('/exclusions')}
@@ -40,7 +40,7 @@ function ExclusionControl({ ingredient, savedExclusions }) {
 
   return (
     <SwitchRow
-      icon='hand-left-outline'
+      icon='ban-outline'
       title='Exclude this ingredient'
       subtitle='Never recommend products with it'
       value={ingredients.some(({ id }) => id === ingredient.id)}

@@ -57,6 +57,11 @@ function renderMainAction(order) {
   if (order?.status === 'pending_payment' && !order.isPaymentProcessing) {
     return <ContinuePaymentButton orderId={order.id} />;
   }
+  if (order?.status === 'failed') {
+    return (
+      <Button label='Back to cart' onPress={() => router.dismissTo('/cart')} />
+    );
+  }
   return null;
 }
 

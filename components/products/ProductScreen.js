@@ -62,8 +62,9 @@ export function ProductScreen() {
 function ProductDetails({ product }) {
   return (
     <FadeIn style={styles.details}>
-      <ProductHeading product={product} />
+      {/* Warnings come first, so that they show whenever "Add to cart" does. */}
       <LabelWarnings analysis={product} />
+      <ProductHeading product={product} />
       <MatchCard analysis={product} />
       <ProductFinishFirstHint product={product} />
       <RowGroup>

@@ -59,7 +59,7 @@ export function ErrorState({ error, onRetry }) {
   return (
     <EmptyState
       illustration='error'
-      title="That didn't load"
+      title='That didn’t load'
       message={error?.message}
       actionLabel='Retry'
       onActionPress={() => onRetry()}

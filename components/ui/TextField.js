@@ -64,13 +64,17 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      <FieldError message={error} />
-      {hint && !error ? <Text variant='caption'>{hint}</Text> : null}
-      {showsCounter && (
-        <Text variant='caption' align='right'>
-          {formatCounter(inputProps)}
-        </Text>
-      )}
+      {error || hint || showsCounter ? (
+        <View style={styles.messageRow}>
+          <View style={styles.message}>
+            <FieldError message={error} />
+            {hint && !error ? <Text variant='caption'>{hint}</Text> : null}
+          </View>
+          {showsCounter && (
+            <Text variant='caption'>{formatCounter(inputProps)}</Text>
+          )}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -98,6 +102,8 @@ const createStyles = ({ colors }) => ({
   field: { gap: spacing.inline },
   labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   label: { flexShrink: 1 },
+  messageRow: { flexDirection: 'row', gap: spacing.md },
+  message: { flex: 1 },
   input: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.cardGap,
