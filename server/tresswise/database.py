@@ -21,7 +21,7 @@ def get_utc_now() -> datetime:
     return datetime.now(UTC)
 
 
-def build_any_id(ids: Iterable[uuid.UUID]) -> sa.ColumnElement[uuid.UUID]:
+def build_any_id(ids: Iterable[uuid.UUID]) -> sa.ColumnElement:
     """`column == build_any_id(ids)` binds one array, where `in_` binds a parameter for each ID."""
     return sa.any_(sa.literal(list(ids), ARRAY(sa.Uuid)))
 
