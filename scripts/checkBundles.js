@@ -6,8 +6,14 @@ const path = require('node:path');
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_000_000;
-// Ionicons, and two weights of Cormorant Garamond. A package's index imports all of its fonts.
-const MAX_FONT_COUNT = 3;
+// Importing a font package's index would bundle all of its fonts.
+const EXPECTED_FONTS = [
+  'CormorantGaramond_500Medium.ttf',
+  'CormorantGaramond_600SemiBold.ttf',
+  'Ionicons.ttf',
+  // The app does not use it, but expo-router imports it on Android.
+  'MaterialSymbols_400Regular.ttf',
+];
 const NON_PRODUCTION_SOURCE = /^\/?(dev|e2e|tests|scripts)\//;
 
 function exportBundles() {
@@ -39,8 +45,10 @@ function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
 }
 
-function countFonts(sources) {
-  return sources.filter(source => /\.(ttf|otf)$/.test(source)).length;
+function listFonts(sources) {
+  return sources
+    .filter(source => /\.(ttf|otf)$/.test(source))
+    .map(source => path.basename(source));
 }
 
 function findProblems(sources, byteCount) {
@@ -53,8 +61,10 @@ function findProblems(sources, byteCount) {
   if (byteCount > MAX_BUNDLE_BYTES) {
     problems.push(`is larger than ${MAX_BUNDLE_BYTES} bytes`);
   }
-  if (countFonts(sources) > MAX_FONT_COUNT) {
-    problems.push(`has more than ${MAX_FONT_COUNT} fonts`);
+  for (const font of listFonts(sources)) {
+    if (!EXPECTED_FONTS.includes(font)) {
+      problems.push(`contains the unexpected font ${font}`);
+    }
   }
   return problems;
 }
@@ -68,7 +78,7 @@ function checkBundle(platform) {
   const byteCount = fs.statSync(bundlePath).size;
 
   console.log(
-    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules, ${countFonts(sources)} fonts`
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${sources.length} modules, ${listFonts(sources).length} fonts`
   );
   for (const problem of findProblems(sources, byteCount)) {
     console.error(`The ${platform} bundle ${problem}.`);
