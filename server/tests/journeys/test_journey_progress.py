@@ -7,7 +7,7 @@ from tests.support.clients import create_signed_in_client
 from tests.support.clock import sign_in_at, travel_to
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory
-from tresswise.journeys.status import is_journey_active
+from tresswise.matching.context import load_match_context
 
 
 def get_journey_at(user, iso_time):
@@ -109,7 +109,7 @@ def test_matching_treats_a_journey_as_inactive_from_day_90(user, iso_time, expec
     JourneyFactory(user_id=user.id, started_at=date(2027, 1, 1))
 
     with travel_to(iso_time):
-        assert is_journey_active(user) is expected
+        assert load_match_context(user).is_journey_active is expected
 
 
 def test_ending_early_keeps_the_day_count(user):

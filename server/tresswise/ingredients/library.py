@@ -97,10 +97,13 @@ class IngredientLibrary:
         ]
 
 
+@functools.cache
+def get_empty_class() -> IngredientClass:
+    return IngredientClass(benefit="", drawback="", journey_avoid=False, good_for={})
+
+
 def build_ingredient_facts(ingredient: Ingredient) -> IngredientFacts:
-    defaults = ingredient.ingredient_class or IngredientClass(
-        benefit="", drawback="", journey_avoid=False, good_for={}
-    )
+    defaults = ingredient.ingredient_class or get_empty_class()
     journey_avoid = (
         defaults.journey_avoid if ingredient.journey_avoid is None else ingredient.journey_avoid
     )

@@ -4,14 +4,16 @@ import functools
 import uuid
 from dataclasses import dataclass
 
+import sqlalchemy as sa
+
 from tresswise.accounts.models import User
 from tresswise.database import db
 from tresswise.exclusions.models import Exclusions
 from tresswise.ingredients.library import LabelIngredient
-from tresswise.journeys.status import is_journey_active
+from tresswise.journeys.models import Journey, JourneyState
+from tresswise.journeys.progress import calculate_progress
 from tresswise.matching.features import FEATURE_LEVELS, FEATURE_VALUES
 from tresswise.profiles.models import HairProfile
-from tresswise.profiles.operations import get_current_profile
 
 
 @dataclass(frozen=True)
@@ -58,15 +60,32 @@ def list_feature_values(profile: HairProfile, chemically_treated: bool | None) -
     return tuple(value for value in values if value in FEATURE_VALUES)
 
 
+@functools.cache
+def build_context_query() -> sa.Select:
+    """Most requests need the context, so it is one statement that is built once."""
+    return (
+        sa.select(HairProfile, Exclusions, Journey)
+        .select_from(User)
+        .outerjoin(HairProfile, HairProfile.user_id == User.id)
+        .outerjoin(Exclusions, Exclusions.user_id == User.id)
+        .outerjoin(Journey, (Journey.user_id == User.id) & (Journey.status == JourneyState.ACTIVE))
+        .where(User.id == sa.bindparam("user_id"))
+        .order_by(HairProfile.version.desc())
+        .limit(1)
+    )
+
+
 def load_match_context(user: User | None) -> MatchContext:
     if user is None:
         return MatchContext()
-    profile = get_current_profile(user)
-    exclusions = db.session.get(Exclusions, user.id)
+    # The row is absent if the account has been purged during the request.
+    row = db.session.execute(build_context_query(), {"user_id": user.id}).first()
+    profile, exclusions, journey = row or (None, None, None)
+    progress = calculate_progress(journey, user.get_local_date()) if journey else None
     return MatchContext(
         profile_version=profile.version if profile else None,
         feature_values=list_feature_values(profile, user.chemically_treated) if profile else (),
-        is_journey_active=is_journey_active(user),
+        is_journey_active=progress is not None and progress.status == JourneyState.ACTIVE,
         excluded_groups=frozenset(exclusions.groups if exclusions else ()),
         excluded_ingredient_ids=frozenset(exclusions.ingredient_ids if exclusions else ()),
     )

@@ -1,6 +1,7 @@
 """Validates an uploaded image and re-encodes it as an upright JPEG with no metadata."""
 
 import io
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 from PIL import Image, ImageOps
@@ -10,11 +11,16 @@ from tresswise.errors import ApiError
 MAX_UPLOAD_BYTES = 3 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
 MAX_STORED_SIDE = 2048
+# A JPEG may be stored this small, so that one of 12 megapixels can be decoded at half scale.
+MIN_REDUCED_SIDE = 2000
 # Bounds the memory of one upload. A larger JPEG is decoded at a reduced scale.
 MAX_DECODED_PIXEL_COUNT = (2 * MAX_STORED_SIDE) ** 2
 JPEG_QUALITY = 90
 # Pillow's JPEG decoder also opens the MPO files that phone cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+
+# One thread, so that a process holds one decoded upload at a time and reuses its memory.
+_executor = ThreadPoolExecutor(max_workers=1)
 
 
 @dataclass(frozen=True)
@@ -32,6 +38,10 @@ class ImageTooLargeError(ApiError):
 def clean_image(content: bytes) -> CleanImage:
     if len(content) > MAX_UPLOAD_BYTES:
         raise ImageTooLargeError
+    return _executor.submit(reencode_image, content).result()
+
+
+def reencode_image(content: bytes) -> CleanImage:
     try:
         image = decode_image(content)
     except Image.DecompressionBombError as error:
@@ -54,7 +64,7 @@ def decode_image(content: bytes) -> Image.Image:
     # Only the header has been read so far.
     if source.width * source.height > MAX_PIXEL_COUNT:
         raise ImageTooLargeError
-    scale = MAX_STORED_SIDE / max(source.size)
+    scale = MIN_REDUCED_SIDE / max(source.size)
     source.draft(None, (max(int(source.width * scale), 1), max(int(source.height * scale), 1)))
     if source.width * source.height > MAX_DECODED_PIXEL_COUNT:
         raise ImageTooLargeError
