@@ -14,10 +14,16 @@ function getShampooOpeningDate(shampoo, daysLeft) {
 
 /** Resolves to the first product of `category` that meets `predicate`. */
 async function findProduct(api, category, predicate = () => true) {
-  const { products } = await api.get(
-    `/products?category=${category}&pageSize=50`
-  );
-  return products.find(predicate);
+  let page = 1;
+  while (page) {
+    const { products, nextPage } = await api.get(
+      `/products?category=${category}&pageSize=50&page=${page}`
+    );
+    const product = products.find(predicate);
+    if (product) return product;
+    page = nextPage;
+  }
+  throw new Error(`No ${category} in the catalog meets the predicate.`);
 }
 
 module.exports = { findProduct, getPastDate, getShampooOpeningDate };
