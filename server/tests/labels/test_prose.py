@@ -20,6 +20,9 @@ from tests.support.labels import read_names
         "Aqua, Glycerin, Parfum. Shea butter softens your hair.",
         "Aqua, Glycerin, Parfum. Made in Wales. Acme Ltd, 1 High Road. help@example.com 12M",
         "Aqua, Glycerin, Parfum. Free from parabens, mineral oil, dimethicone and lanolin.",
+        "Aqua, Glycerin, Parfum. Free from: sulfates, dimethicone, mineral oil",
+        "Aqua, Glycerin, Parfum. Made in France. Formulated without: silicones, petrolatum.",
+        "Does not contain: parabens, dimethicone. Aqua, Glycerin, Parfum",
         "Alcohol free. No parabens, no dimethicone. Aqua, Glycerin, Parfum",
     ],
 )

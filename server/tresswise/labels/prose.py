@@ -7,10 +7,11 @@ from tresswise.labels import lexicon
 from tresswise.labels.normalization import split_words
 from tresswise.labels.vocabulary import REMARK, NameMatch
 
-_NEGATION = re.compile(
-    r"\b(?:free (?:from|of)|without|contains? no|not contain|sans|ohne|senza|frei von)\b"
-    r"|^(?:no|sin|0) \D"
+_NEGATING_PHRASE = (
+    r"\b(?:free (?:from|of)|without|contains? no|not contain|sans|ohne|senza|frei von)"
 )
+_NEGATION = re.compile(rf"{_NEGATING_PHRASE}\b|^(?:no|sin|0) \D")
+_NEGATING_HEADING = re.compile(rf"{_NEGATING_PHRASE}$")
 _CLAIM = re.compile(r"\b(?:enriched|infused|formulated|made|packed) with\b|^with\b", re.IGNORECASE)
 _FOOTNOTE_WORDS = frozenset({"from", "of", "essential", "essentielles"})
 _COLOR_INDEX = re.compile(r"c[il] \d{5}")
@@ -46,7 +47,9 @@ def remove_prose(candidates: list[Candidate]) -> list[Candidate]:
         if _NEGATION.search(" ".join(words)) and (candidate.starts_sentence or follows_prose):
             is_negated = True  # "Free from parabens, mineral oil and dimethicone."
         if _is_code(words) or _is_heading(candidate, words):
-            if candidate.starts_sentence and index + 1 < len(candidates):
+            if candidate.precedes_colon and _NEGATING_HEADING.search(" ".join(words)):
+                is_negated = True  # "Free from: parabens, dimethicone."
+            elif candidate.starts_sentence and index + 1 < len(candidates):
                 candidates[index + 1].starts_sentence = True  # "Directions: wet hair, lather."
             continue
         is_footnote = not has_starred_entries and _is_footnote(candidate, words)
