@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { spacing } from '../../theme';
 import { formatPriceInput, parsePriceInput } from '../../utils/priceInput';
 import { Button, FormTextField, Sheet, SwitchRow } from '../ui';
@@ -33,6 +34,7 @@ export function FilterSheet({
   onApply,
   onClose,
 }) {
+  const isLargeText = useLargeText();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: convertToFormValues(filters, currency),
   });
@@ -92,7 +94,7 @@ export function FilterSheet({
         )}
       />
       {currency && (
-        <View style={styles.row}>
+        <View style={isLargeText ? styles.column : styles.row}>
           <FormTextField
             control={control}
             name='minPrice'
@@ -100,7 +102,7 @@ export function FilterSheet({
             placeholder='Any price'
             inputMode='decimal'
             rules={{ validate: { isPrice } }}
-            style={styles.fill}
+            style={!isLargeText && styles.fill}
           />
           <FormTextField
             control={control}
@@ -109,7 +111,7 @@ export function FilterSheet({
             placeholder='Any price'
             inputMode='decimal'
             rules={{ validate: { isPrice, isAboveMinimum } }}
-            style={styles.fill}
+            style={!isLargeText && styles.fill}
           />
         </View>
       )}
@@ -119,6 +121,7 @@ export function FilterSheet({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
   fill: { flex: 1 },
   switchRow: { paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -24,7 +24,7 @@ export function ExclusionsRow({ title = 'My exclusions' }) {
     <Row
       icon='ban-outline'
       title={title}
-      subtitle={summary ?? 'Allergies and ingredients you avoid'}
+      subtitle={summary ?? 'Keep allergens out of your matches'}
       onPress={() => router.push('/exclusions')}
     />
   );

@@ -12,7 +12,11 @@ export function TestSteps({ steps }) {
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={styles.marker}>
-            <Text variant='label' color='contentAccent'>
+            <Text
+              variant='label'
+              color='contentAccent'
+              maxFontSizeMultiplier={1.4}
+            >
               {index + 1}
             </Text>
           </View>

@@ -63,7 +63,7 @@ export function BarcodeCamera({ onScan }) {
         <View style={styles.guide} />
         <Badge
           icon='barcode-outline'
-          label='Hold the barcode in the frame'
+          label='Frame the barcode'
           style={styles.hint}
         />
         <IconButton

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { ProductImage } from './ProductImage';
@@ -14,6 +15,7 @@ export function ProductRow({
   onPress = () => router.push(`/products/${product.id}`),
   children,
 }) {
+  const isLargeText = useLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -22,14 +24,14 @@ export function ProductRow({
         style={[styles.row, styles.fill]}
         {...(onPress && { onPress })}
       >
-        <ProductImage product={product} size={imageSize} />
+        {!isLargeText && <ProductImage product={product} size={imageSize} />}
         <View style={[styles.details, styles.fill]}>
           {product.brand ? (
             <Text variant='caption' numberOfLines={1}>
               {product.brand}
             </Text>
           ) : null}
-          <Text variant='label' numberOfLines={3}>
+          <Text variant='label' numberOfLines={isLargeText ? undefined : 3}>
             {product.name}
           </Text>
           {subtitle ? <Text variant='caption'>{subtitle}</Text> : null}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useCompactScreen } from '../../hooks/useCompactScreen';
+import { useLargeText } from '../../hooks/useLargeText';
 import { spacing } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -36,9 +37,11 @@ export function Section({
   style,
   children,
 }) {
+  const isLargeText = useLargeText();
+
   return (
     <View style={[styles.section, style]}>
-      <View style={styles.header}>
+      <View style={!isLargeText && styles.header}>
         <View style={styles.titles}>
           <Text variant='heading' role='heading'>
             {title}
@@ -52,7 +55,7 @@ export function Section({
             label={actionLabel}
             aria-label={actionAccessibilityLabel}
             onPress={onActionPress}
-            style={styles.action}
+            style={isLargeText ? styles.stackedAction : styles.action}
           />
         ) : null}
       </View>
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
   pageHeading: { gap: spacing.inline, paddingVertical: spacing.inline },
   section: { gap: spacing.md, marginTop: spacing.compact },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1, gap: spacing.xxs },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   action: { marginVertical: -spacing.sm, marginRight: -spacing.compact },
 });

@@ -12,7 +12,12 @@ const DEFAULT_COLORS = {
 };
 
 // Headings are large already: doubled, one word would be wider than the screen.
-const MAXIMUM_FONT_SCALES = { display: 1.4, title: 1.5, score: 1.4 };
+const MAXIMUM_FONT_SCALES = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  score: 1.4,
+};
 
 /** `variant` is a key of `typography`; `color` is a color token name. */
 export function Text({ variant = 'body', color, align, style, ...props }) {

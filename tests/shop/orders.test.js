@@ -111,6 +111,14 @@ describe('Order', () => {
     expect(screen.queryByText('Cancel order')).toBeNull();
   });
 
+  test('a failed order leads back to the cart', async () => {
+    const { user } = await renderOrder(createOrder({ status: 'failed' }));
+
+    await user.press(await findButton('Back to cart'));
+
+    expect(screen).toHavePathname('/cart');
+  });
+
   test('an unpaid order can be paid', async () => {
     const { deviceServices, user } = await renderOrder(createOrder(), {
       'POST /orders/:orderId/payment': { pageUrl: 'https://pay.test/page-1' },
