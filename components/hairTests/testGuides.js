@@ -25,7 +25,8 @@ export const TEST_GUIDES = {
     timerHint: 'Hold a gentle stretch until it ends.',
     question: 'What did the strand do?',
     answers: { low: 'Snapped', medium: 'Stayed slack', high: 'Sprang back' },
-    caveat: 'Strands vary, so try a few and pick the usual result.',
+    caveat:
+      'Strands vary, so try a few. Hair too short to hold? Skip this test.',
   },
   density: {
     title: 'The parting test',

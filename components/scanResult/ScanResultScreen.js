@@ -1,23 +1,34 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAuth } from '../../contexts/AuthContext';
 import { useHairProfile } from '../../hooks/useHairProfile';
 import { useScan } from '../../hooks/useScans';
-import { SCANNED_FEATURES, TEST_TYPES } from '../../utils/hairFeatures';
+import { sizes, spacing } from '../../theme';
+import { formatList } from '../../utils/formatText';
+import {
+  getFeatureLabel,
+  SCANNED_FEATURES,
+  TEST_TYPES,
+} from '../../utils/hairFeatures';
 import { openHairProfile, TEST_SEQUENCE_HREF } from '../hairTests/navigation';
 import {
   Button,
+  Icon,
   Notice,
   QueryView,
   Screen,
   SignInPrompt,
   SkeletonList,
   Text,
+  Touchable,
 } from '../ui';
 import { ScanFeatureCard } from './ScanFeatureCard';
 import { ScanSummary } from './ScanSummary';
 
 const TITLE = 'Scan result';
+const HEADER_CLEARANCE = sizes.header + spacing.xl;
 
 export function ScanResultScreen() {
   const { scanId } = useLocalSearchParams();
@@ -41,14 +52,29 @@ function ScanResult({ scanId }) {
   const scan = scanQuery.data;
   // The analyzer cannot read the pattern of braids, locs or very short hair.
   const isPatternMissing = scan?.isStyled && !scan.isConfirmed.curlPattern;
+  const openFeatures = SCANNED_FEATURES.filter(
+    feature => scan?.needsCheck[feature]
+  );
+  const scrollRef = useRef(null);
+  const cardOffsets = useRef({});
+
+  function scrollToOpenQuestion() {
+    const y = cardOffsets.current[openFeatures[0]] - HEADER_CLEARANCE;
+    scrollRef.current.scrollTo({ y });
+  }
 
   return (
     <Screen
       title={TITLE}
+      scrollRef={scrollRef}
       actionBar={
         scan?.isCurrent && (
           <>
-            <CheckReminder scan={scan} isPatternMissing={isPatternMissing} />
+            <CheckReminder
+              openFeatures={openFeatures}
+              isPatternMissing={isPatternMissing}
+              onPress={scrollToOpenQuestion}
+            />
             <NextStep disabled={isPatternMissing} />
           </>
         )
@@ -65,12 +91,18 @@ function ScanResult({ scanId }) {
             )}
             <ScanSummary scan={scan} isPatternMissing={isPatternMissing} />
             {SCANNED_FEATURES.map(feature => (
-              <ScanFeatureCard
+              <View
                 key={feature}
-                scan={scan}
-                feature={feature}
-                isMissing={feature === 'curlPattern' && isPatternMissing}
-              />
+                onLayout={({ nativeEvent }) => {
+                  cardOffsets.current[feature] = nativeEvent.layout.y;
+                }}
+              >
+                <ScanFeatureCard
+                  scan={scan}
+                  feature={feature}
+                  isMissing={feature === 'curlPattern' && isPatternMissing}
+                />
+              </View>
             ))}
           </>
         )}
@@ -79,20 +111,28 @@ function ScanResult({ scanId }) {
   );
 }
 
-function CheckReminder({ scan, isPatternMissing }) {
-  const checkCount = Object.values(scan.needsCheck).filter(Boolean).length;
-  const questions =
-    checkCount === 1 ? '1 quick check' : `${checkCount} quick checks`;
-
-  if (checkCount === 0) {
+function CheckReminder({ openFeatures, isPatternMissing, onPress }) {
+  if (openFeatures.length === 0) {
     return null;
   }
+  const labels = openFeatures.map(feature =>
+    getFeatureLabel(feature).toLowerCase()
+  );
+
   return (
-    <Text variant='caption' color='statusCaution' align='center'>
-      {isPatternMissing
-        ? 'Pick your pattern to continue'
-        : `${questions} below can sharpen your matches`}
-    </Text>
+    <Touchable onPress={onPress} style={styles.reminder}>
+      <Text
+        variant='label'
+        color='statusCaution'
+        align='center'
+        style={styles.reminderText}
+      >
+        {isPatternMissing
+          ? 'Pick your pattern to continue'
+          : `Confirm ${formatList(labels)} first`}
+      </Text>
+      <Icon name='arrow-down' size={15} color='statusCaution' />
+    </Touchable>
   );
 }
 
@@ -118,3 +158,15 @@ function NextStep({ disabled }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  reminder: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginVertical: -spacing.sm,
+  },
+  reminderText: { flexShrink: 1 },
+});

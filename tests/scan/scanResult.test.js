@@ -40,6 +40,14 @@ test('marks only the low-confidence value for a check', async () => {
   expect(screen.getByText(/Roll one strand/)).toBeOnTheScreen();
 });
 
+test('names the open questions beside the next step', async () => {
+  await renderResult();
+
+  expect(
+    screen.getByRole('button', { name: 'Confirm thickness first' })
+  ).toBeOnTheScreen();
+});
+
 test('confirms a value with one tap', async () => {
   const { api, user } = await renderResult();
 

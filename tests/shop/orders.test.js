@@ -112,7 +112,7 @@ describe('Order', () => {
   });
 
   test('a failed order leads back to the cart', async () => {
-    const { user } = await renderOrder(createOrder({ status: 'failed' }));
+    const { user } = await renderOrder(createOrder(['payment_declined']));
 
     await user.press(await findButton('Back to cart'));
 
