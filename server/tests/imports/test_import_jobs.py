@@ -2,6 +2,7 @@ import io
 from datetime import timedelta
 
 import pytest
+import sqlalchemy as sa
 import time_machine
 from sqlalchemy.exc import OperationalError
 
@@ -135,3 +136,10 @@ def test_old_job_is_deleted(job_id):
         tasks.delete_old_import_jobs()
 
     assert get_job(job_id) is None
+
+
+def test_completed_import_refreshes_the_planner_statistics(job_id):
+    confirm_job(job_id)
+
+    query = sa.text("SELECT reltuples FROM pg_class WHERE relname = 'product_contributions'")
+    assert db.session.scalar(query) == 2

@@ -74,6 +74,12 @@ def test_unreadable_file_is_refused_and_not_stored(client, services, content):
     assert services.media_store.files == {}
 
 
+def test_twelve_megapixel_jpeg_is_stored_at_half_scale(client):
+    reply = upload_image(client, create_image_bytes((4000, 3000))).json
+
+    assert (reply["width"], reply["height"]) == (2000, 1500)
+
+
 def test_large_jpeg_is_stored_at_the_maximum_size(client):
     reply = upload_image(client, create_image_bytes((6000, 4500))).json
 

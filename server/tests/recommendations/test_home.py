@@ -111,6 +111,16 @@ def test_only_approved_products_are_recommended_during_a_journey(user, client, p
     assert list_names(get_row(client)) == ["Approved"]
 
 
+def test_a_row_skips_any_number_of_better_matches_that_are_excluded(user, client):
+    library = create_small_library()
+    create_coily_profile(user)
+    ProductFactory.create_batch(7, label_text="Shea Butter")
+    ProductFactory(name="Plain", label_text="Aqua")
+    client.put("/exclusions", json={"groups": [], "ingredientIds": [library["SHEA BUTTER"].id]})
+
+    assert list_names(get_row(client)) == ["Plain"]
+
+
 def test_the_journey_chip_has_the_day_count(user, client):
     JourneyFactory(user_id=user.id, started_at=get_past_date(12))
 

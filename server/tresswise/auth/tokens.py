@@ -1,5 +1,6 @@
 """Access tokens and rotating refresh tokens, both tied to an AuthSession row."""
 
+import functools
 import uuid
 from dataclasses import dataclass
 from datetime import timedelta
@@ -25,12 +26,16 @@ class TokenPair:
     refresh_token: str
 
 
+@functools.cache
+def build_session_user_query() -> sa.Select[tuple[User]]:
+    """Every signed-in request runs it, so it is built once."""
+    return sa.select(User).join(AuthSession).where(AuthSession.id == sa.bindparam("session_id"))
+
+
 @jwt.user_lookup_loader
 def find_token_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
     """Return None when the token's session is revoked."""
-    return db.session.scalar(
-        sa.select(User).join(AuthSession).where(AuthSession.id == uuid.UUID(claims["sid"]))
-    )
+    return db.session.scalar(build_session_user_query(), {"session_id": uuid.UUID(claims["sid"])})
 
 
 @jwt.expired_token_loader
