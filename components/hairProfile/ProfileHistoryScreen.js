@@ -6,6 +6,7 @@ import {
   EmptyState,
   ListScreen,
   PageHeading,
+  QueryView,
   Screen,
   SignInPrompt,
   SkeletonList,
@@ -33,16 +34,23 @@ function ProfileHistory() {
   const historyQuery = useProfileHistory();
   const entries = historyQuery.data?.pages.flatMap(page => page.entries) ?? [];
 
-  if (historyQuery.data && entries.length === 0) {
+  if (entries.length === 0) {
     return (
       <Screen title={TITLE}>
-        <EmptyState
-          illustration='scan'
-          title='Nothing here yet'
-          message='Your history starts with your first scan.'
-          actionLabel='Scan my hair'
-          onActionPress={() => router.push('/scan')}
-        />
+        <QueryView
+          query={historyQuery}
+          skeleton={<SkeletonList count={4} height={120} />}
+        >
+          {() => (
+            <EmptyState
+              illustration='scan'
+              title='Nothing here yet'
+              message='Your history starts with your first scan.'
+              actionLabel='Scan my hair'
+              onActionPress={() => router.push('/scan')}
+            />
+          )}
+        </QueryView>
       </Screen>
     );
   }
@@ -56,14 +64,11 @@ function ProfileHistory() {
         <HistoryEntryCard entry={item} isCurrent={index === 0} />
       )}
       header={
-        entries.length > 0 && (
-          <PageHeading
-            title='Your hair over time'
-            description='Each scan or changed answer makes a new version.'
-          />
-        )
+        <PageHeading
+          title='Your hair over time'
+          description='Each scan or changed answer makes a new version.'
+        />
       }
-      skeleton={<SkeletonList count={4} height={120} />}
     />
   );
 }

@@ -62,7 +62,7 @@ function FailurePanel({ error, onRetry, onBack }) {
     <>
       <View accessible role='alert' style={styles.summary}>
         <Text variant='title' align='center'>
-          {"The scan didn't finish"}
+          {'The scan didn’t finish'}
         </Text>
         <Text variant='detail' align='center'>
           {error.message} Your photos are still here.

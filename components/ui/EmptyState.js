@@ -72,7 +72,7 @@ export function OfflineState() {
     <EmptyState
       illustration='offline'
       title='No connection'
-      message="This isn't saved on your phone yet. It will load when you're back online."
+      message="This page will load once you're back online."
     />
   );
 }
