@@ -15,7 +15,7 @@ export function MinimumMatchField({ value, onChange }) {
     <View style={styles.field}>
       <Text variant='label'>Minimum match</Text>
       {hairProfile ? (
-        <ChipRow>
+        <ChipRow isWrapped>
           {MINIMUM_SCORES.map(score => (
             <Chip
               key={score}

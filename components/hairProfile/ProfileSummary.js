@@ -35,6 +35,7 @@ export function ProfileSummary({ profile }) {
           <Text variant='caption'>Updated {formatDate(profile.createdAt)}</Text>
         </View>
       </View>
+      <Button label='See my matches' onPress={() => router.navigate('/home')} />
       {unknownTests.length > 0 && (
         <Notice
           message={`Matches show lower confidence until you test your ${formatList(unknownTests)}.`}
@@ -42,7 +43,6 @@ export function ProfileSummary({ profile }) {
           onActionPress={() => router.push(createSequenceHref(unknownTests[0]))}
         />
       )}
-      <Button label='See my matches' onPress={() => router.navigate('/home')} />
     </Card>
   );
 }

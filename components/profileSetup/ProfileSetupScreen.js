@@ -72,14 +72,14 @@ export function ProfileSetupScreen() {
       <PageHeading
         overline='Before we look'
         title='A little about you'
-        description='Only the first answer is needed.'
+        description='Two answers shape your matches.'
       />
-      <Card style={styles.card}>
-        <AccountFields form={form} />
-      </Card>
       <RowGroup>
         <ExclusionsRow title='Allergic to anything?' />
       </RowGroup>
+      <Card style={styles.card}>
+        <AccountFields form={form} />
+      </Card>
       <Button
         label='Save and scan later'
         variant='tertiary'
