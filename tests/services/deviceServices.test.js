@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 
 import { createDeviceServices } from '../../services/device';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
