@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAuth } from '../../contexts/AuthContext';
 import { useUpdateAccount } from '../../hooks/useAccount';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { applyFieldErrors } from '../../utils/formErrors';
 import { leaveSignInFlow } from '../../utils/navigation';
 import {
@@ -28,6 +28,7 @@ export function ProfileSetupScreen() {
   const { isSignedIn } = useAuth();
   const updateAccount = useUpdateAccount();
   const scrollRef = useRef(null);
+  const cardOffset = useRef(0);
   const form = useForm({ defaultValues: toAccountFormValues() });
 
   function saveProfile(values, opensScan) {
@@ -49,7 +50,10 @@ export function ProfileSetupScreen() {
   function submitForm({ opensScan }) {
     return form.handleSubmit(
       values => saveProfile(values, opensScan),
-      () => scrollRef.current?.scrollTo({ y: 0 })
+      () =>
+        scrollRef.current?.scrollTo({
+          y: cardOffset.current - sizes.header - spacing.xl,
+        })
     )();
   }
 
@@ -77,7 +81,12 @@ export function ProfileSetupScreen() {
       <RowGroup>
         <ExclusionsRow title='Allergic to anything?' />
       </RowGroup>
-      <Card style={styles.card}>
+      <Card
+        style={styles.card}
+        onLayout={({ nativeEvent }) => {
+          cardOffset.current = nativeEvent.layout.y;
+        }}
+      >
         <AccountFields form={form} />
       </Card>
       <Button
