@@ -1,59 +1,68 @@
-"""Random changes of color, sharpness and focus. Lengths are fractions of the image's side."""
+"""Random photometric distortions of image batches (N x 3 x H x W, in 0..1)."""
 
-import io
 import math
 
-import numpy as np
-from PIL import Image, ImageEnhance, ImageFilter
+import torch
+from torch import Tensor
+from torch.nn import functional
 
-TRAJECTORY_POINT_COUNT = 16
-
-
-def distort_colors(image: Image.Image, rng: np.random.Generator) -> Image.Image:
-    """Vary saturation, white balance, exposure and gamma."""
-    saturation = 0 if rng.random() < 0.12 else rng.uniform(0.6, 1.4)
-    gains = np.exp(rng.uniform(-0.45, 0.3) + rng.uniform(-0.1, 0.1, (3, 1)))
-    levels = (np.linspace(0, 1, 256) * gains).clip(0, 1) ** math.exp(rng.uniform(-0.45, 0.3))
-    table = (levels * 255).round().astype(int).ravel().tolist()
-    return ImageEnhance.Color(image).enhance(saturation).point(table)
+KERNEL_SIZE = 19
+TRAJECTORY_POINT_COUNT = 24
 
 
-def vary_quality(image: Image.Image, rng: np.random.Generator) -> Image.Image:
-    """Imitate other cameras and resampling filters. The result still counts as sharp."""
-    choice = rng.random()
-    if choice < 0.4:
-        return ImageEnhance.Sharpness(image).enhance(rng.uniform(1, 2.5))
-    if choice < 0.48:
-        return apply_defocus(image, rng.uniform(0.002, 0.006))
-    if choice < 0.51:
-        return apply_shake(image, rng.uniform(0.002, 0.008), rng)
-    if choice < 0.63:
-        buffer = io.BytesIO()
-        image.save(buffer, "JPEG", quality=int(rng.integers(55, 95)))
-        return Image.open(buffer).convert("RGB")
-    return image
+def sample_uniform(batch: Tensor, low: float, high: float, channel_count: int = 1) -> Tensor:
+    """Return one value per image (and channel), shaped to broadcast over `batch`."""
+    return torch.empty(len(batch), channel_count, 1, 1, device=batch.device).uniform_(low, high)
 
 
-def apply_strong_blur(image: Image.Image, rng: np.random.Generator) -> Image.Image:
-    if rng.random() < 0.2:
-        return apply_defocus(image, rng.uniform(0.012, 0.025))
-    return apply_shake(image, math.exp(rng.uniform(math.log(0.02), math.log(0.08))), rng)
+def sample_bernoulli(batch: Tensor, probability: float) -> Tensor:
+    return (sample_uniform(batch, 0, 1) < probability).float()
 
 
-def apply_defocus(image: Image.Image, sigma: float) -> Image.Image:
-    return image.filter(ImageFilter.GaussianBlur(sigma * image.width))
+def distort_colors(images: Tensor) -> Tensor:
+    """Vary saturation, channel order, white balance, exposure, gamma and sensor noise."""
+    images = images.lerp(images.flip(1), sample_bernoulli(images, 0.04))
+    saturation = sample_uniform(images, 0.6, 1.4) * sample_bernoulli(images, 0.88)
+    images = images.mean(1, keepdim=True).lerp(images, saturation)
+    gain = (sample_uniform(images, -0.5, 0.3) + sample_uniform(images, -0.1, 0.1, 3)).exp()
+    images = (images * gain).clamp(1e-4, 1) ** sample_uniform(images, -0.45, 0.35).exp()
+    noise_level = sample_uniform(images, 0, 0.025) * sample_bernoulli(images, 0.3)
+    return images.addcmul(torch.randn_like(images[:, :1]), noise_level).clamp(0, 1)
 
 
-def apply_shake(image: Image.Image, length: float, rng: np.random.Generator) -> Image.Image:
-    """Average the image along a straight or slightly curved path in a random direction."""
-    time = np.linspace(-0.5, 0.5, TRAJECTORY_POINT_COUNT)
-    curvature = rng.uniform(-1.5, 1.5) * rng.integers(2)
-    direction = np.exp(1j * rng.uniform(0, math.pi))
-    path = length * image.width * (time + 1j * curvature * (time**2 - 1 / 12)) * direction
-    margin = math.ceil(np.abs(path).max()) + 1
-    padded = np.pad(np.asarray(image), ((margin, margin), (margin, margin), (0, 0)), mode="edge")
-    total = np.zeros((image.height, image.width, 3), dtype=np.uint16)
-    for point in path + complex(*rng.uniform(-0.5, 0.5, 2)):
-        top, left = margin + round(point.imag), margin + round(point.real)
-        total += padded[top : top + image.height, left : left + image.width]
-    return Image.fromarray((total // TRAJECTORY_POINT_COUNT).astype(np.uint8))
+def vary_sharpness(images: Tensor) -> Tensor:
+    """Soften or sharpen slightly, as different resampling filters and cameras do."""
+    softened = functional.avg_pool2d(images, 3, stride=1, padding=1, count_include_pad=False)
+    return images.lerp(softened, sample_uniform(images, -0.7, 0.6)).clamp(0, 1)
+
+
+def apply_shake(images: Tensor, min_length: float, max_length: float) -> Tensor:
+    """Blur along a random, slightly curved path of `min_length` to `max_length` pixels."""
+    time = torch.linspace(-0.5, 0.5, TRAJECTORY_POINT_COUNT, device=images.device).view(1, -1, 1, 1)
+    length = sample_uniform(images, math.log(min_length), math.log(max_length)).exp()
+    curvature = sample_uniform(images, -1.5, 1.5) * sample_bernoulli(images, 0.5)
+    angle = sample_uniform(images, 0, math.pi)
+    along, across = length * time, length * curvature * (time**2 - 1 / 12)
+    x = along * angle.cos() - across * angle.sin()
+    y = along * angle.sin() + across * angle.cos()
+    offsets = _get_kernel_offsets(images)
+    column_weights = (1 - (offsets - x).abs()).clamp(min=0)
+    row_weights = (1 - (offsets.mT - y).abs()).clamp(min=0)
+    return _convolve(images, (column_weights * row_weights).sum(1, keepdim=True))
+
+
+def apply_defocus(images: Tensor, min_sigma: float, max_sigma: float) -> Tensor:
+    offsets = _get_kernel_offsets(images)
+    sigma = sample_uniform(images, min_sigma, max_sigma)
+    return _convolve(images, (-(offsets**2 + offsets.mT**2) / (2 * sigma**2)).exp())
+
+
+def _get_kernel_offsets(images: Tensor) -> Tensor:
+    return torch.arange(KERNEL_SIZE, device=images.device).view(1, 1, 1, -1) - KERNEL_SIZE // 2
+
+
+def _convolve(images: Tensor, kernels: Tensor) -> Tensor:
+    """Convolve each image with its own kernel, treating the batch as groups of one convolution."""
+    kernels = kernels / kernels.sum((2, 3), keepdim=True)
+    padded = functional.pad(images, [KERNEL_SIZE // 2] * 4, mode="reflect")
+    return functional.conv2d(padded.transpose(0, 1), kernels, groups=len(images)).transpose(0, 1)

@@ -1,6 +1,5 @@
 """Writes the trained network as ONNX."""
 
-import copy
 from pathlib import Path
 
 import numpy as np
@@ -10,6 +9,7 @@ from torch import Tensor, nn
 
 from training.network import HairNetwork
 
+OUTPUT_NAMES = ("hair_features", "no_hair_logits", "blur_logits", "mask_logits")
 MIN_HALF_PRECISION_SIZE = 1024
 
 
@@ -19,19 +19,17 @@ class ExportedNetwork(nn.Module):
         self.network = network
 
     def forward(self, images: Tensor) -> tuple[Tensor, ...]:
-        class_logits, no_hair_logits, blur_logits, mask_logits, _ = self.network(images)
-        return class_logits, no_hair_logits, blur_logits, mask_logits
+        prediction = self.network(images)
+        return tuple(getattr(prediction, name) for name in OUTPUT_NAMES)
 
 
 def export_network(network: HairNetwork, model_path: Path) -> None:
-    module = (
-        ExportedNetwork(copy.deepcopy(network)).to(memory_format=torch.contiguous_format).eval()
-    )
+    module = ExportedNetwork(network).to("cpu", memory_format=torch.contiguous_format).eval()
     program = torch.onnx.export(
         module,
         (torch.rand(1, 3, 256, 320),),
         input_names=["images"],
-        output_names=["class_logits", "no_hair_logits", "blur_logits", "mask_logits"],
+        output_names=OUTPUT_NAMES,
         dynamic_shapes=[
             {2: 32 * torch.export.Dim("rows", min=2), 3: 32 * torch.export.Dim("columns", min=2)}
         ],

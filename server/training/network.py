@@ -10,8 +10,8 @@ FeatureMaps = tuple[Tensor, Tensor, Tensor]
 """Features at strides 8, 16 and 32."""
 
 CLASS_COUNT = 5
-FUSED_CHANNELS = 160
-MASK_CHANNELS = 16
+FUSED_CHANNELS = 256
+MASK_CHANNELS = 32
 # Right and bottom only, as in the teacher, so that the cells of both networks are aligned.
 STRIDE_2_PADDING = (0, 1, 0, 1)
 
@@ -23,17 +23,21 @@ class Prediction(NamedTuple):
     blur_logits: Tensor
     mask_logits: Tensor
     """N x 1 x H/8 x W/8."""
+    hair_features: Tensor
+    """N x FUSED_CHANNELS, pooled inside the mask."""
     feature_maps: FeatureMaps
 
 
 def create_convolution(
-    in_channels: int, out_channels: int, kernel_size: int, stride: int = 1
+    in_channels: int, out_channels: int, kernel_size: int, stride: int = 1, groups: int = 1
 ) -> nn.Sequential:
     """Return convolution, batch normalization and ReLU."""
     padding = kernel_size // 2 if stride == 1 else 0
     return nn.Sequential(
         nn.Identity() if stride == 1 else nn.ZeroPad2d(STRIDE_2_PADDING),
-        nn.Conv2d(in_channels, out_channels, kernel_size, stride, padding, bias=False),
+        nn.Conv2d(
+            in_channels, out_channels, kernel_size, stride, padding, groups=groups, bias=False
+        ),
         nn.BatchNorm2d(out_channels),
         nn.ReLU(inplace=True),
     )
@@ -48,26 +52,44 @@ class ResidualBlock(nn.Module):
         return features + self.branch(features)
 
 
+class InvertedResidualBlock(nn.Module):
+    def __init__(self, channels: int) -> None:
+        super().__init__()
+        expanded = 4 * channels
+        normalization = nn.BatchNorm2d(channels)
+        nn.init.constant_(normalization.weight, 0.2)
+        self.branch = nn.Sequential(
+            create_convolution(channels, expanded, 1),
+            create_convolution(expanded, expanded, 3, groups=expanded),
+            nn.Conv2d(expanded, channels, 1, bias=False),
+            normalization,
+        )
+
+    def forward(self, features: Tensor) -> Tensor:
+        return features + self.branch(features)
+
+
 class Backbone(nn.Module):
-    channel_counts = (64, 112, 160)
+    channel_counts = (80, 128, 192)
 
     def __init__(self) -> None:
         super().__init__()
         fine, middle, coarse = self.channel_counts
         self.to_stride_8 = nn.Sequential(
             create_convolution(3, 16, 3, stride=2),
-            create_convolution(16, 32, 3, stride=2),
-            ResidualBlock(32),
-            create_convolution(32, fine, 3, stride=2),
+            create_convolution(16, 48, 3, stride=2),
+            ResidualBlock(48),
+            create_convolution(48, fine, 3, stride=2),
+            ResidualBlock(fine),
             ResidualBlock(fine),
         )
         self.to_stride_16 = nn.Sequential(
-            create_convolution(fine, middle, 3, stride=2), ResidualBlock(middle)
+            create_convolution(fine, middle, 3, stride=2),
+            *(InvertedResidualBlock(middle) for _ in range(3)),
         )
         self.to_stride_32 = nn.Sequential(
             create_convolution(middle, coarse, 3, stride=2),
-            ResidualBlock(coarse),
-            ResidualBlock(coarse),
+            *(InvertedResidualBlock(coarse) for _ in range(4)),
         )
 
     def forward(self, images: Tensor) -> FeatureMaps:
@@ -78,11 +100,12 @@ class Backbone(nn.Module):
         return fine, middle, self.to_stride_32(middle)
 
 
-class Heads(nn.Module):
-    """Predicts from the feature maps of either the student's backbone or the teacher's."""
+class HairNetwork(nn.Module):
+    """Heads on any backbone that returns FeatureMaps. Input: RGB in 0..1, sides in 32s."""
 
-    def __init__(self, channel_counts: tuple[int, int, int]) -> None:
+    def __init__(self, backbone: nn.Module, channel_counts: tuple[int, int, int]) -> None:
         super().__init__()
+        self.backbone = backbone
         self.fusion = create_convolution(sum(channel_counts), FUSED_CHANNELS, 1)
         self.mask_context = create_convolution(FUSED_CHANNELS, MASK_CHANNELS, 1)
         self.mask_detail = create_convolution(channel_counts[0], MASK_CHANNELS, 1)
@@ -91,32 +114,26 @@ class Heads(nn.Module):
         self.class_head = nn.Linear(FUSED_CHANNELS, CLASS_COUNT)
         self.quality_head = nn.Linear(2 * FUSED_CHANNELS, 2)
 
-    def forward(self, feature_maps: FeatureMaps) -> Prediction:
-        fine, middle, coarse = feature_maps
+    def forward(self, images: Tensor) -> Prediction:
+        fine, middle, coarse = self.backbone(images)
         fused = self.fusion(
             torch.cat([functional.avg_pool2d(fine, 2), middle, _upsample(coarse)], 1)
         )
         mask_features = _upsample(self.mask_context(fused)) + self.mask_detail(fine)
-        mask_logits = self.mask_head(mask_features)
+        mask_logits = self.mask_head(mask_features).float()
 
         weights = functional.avg_pool2d(mask_logits.detach().sigmoid(), 2) ** 2 + 1e-3
         hair_features = (fused * weights).mean((2, 3)) / weights.mean((2, 3))
         all_features = torch.cat([hair_features, fused.mean((2, 3))], 1)
-        quality_logits = self.quality_head(self.dropout(all_features))
+        quality_logits = self.quality_head(self.dropout(all_features)).float()
         return Prediction(
-            class_logits=self.class_head(self.dropout(hair_features)),
+            class_logits=self.class_head(self.dropout(hair_features)).float(),
             no_hair_logits=quality_logits[:, 0],
             blur_logits=quality_logits[:, 1],
             mask_logits=mask_logits,
-            feature_maps=feature_maps,
+            hair_features=hair_features,
+            feature_maps=(fine, middle, coarse),
         )
-
-
-class HairNetwork(nn.Sequential):
-    """Takes RGB in 0..1, with sides that are multiples of 32, and returns a Prediction."""
-
-    def __init__(self) -> None:
-        super().__init__(Backbone(), Heads(Backbone.channel_counts))
 
 
 def _upsample(features: Tensor) -> Tensor:

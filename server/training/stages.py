@@ -1,147 +1,152 @@
-"""The training stages: fit heads on the teacher, label the masks, distill the student."""
+"""The three training stages: label the masks, fine-tune the teacher, distill the student."""
 
 import logging
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
-from typing import Any
 
-import numpy as np
 import torch
-from PIL import Image
-from torch import nn
+from torch import Tensor, nn
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
-from torch.utils.data import DataLoader
 
-from training.batches import Batch, BatchSampler, stack_images
+from training.batches import Batch, sample_batch
+from training.dataset import PhotoDataset
 from training.losses import DistillationLoss, compute_label_loss
-from training.network import FeatureMaps, HairNetwork, Heads, Prediction
-from training.photos import MASK_SIZE, TrainingPhoto
-from training.teacher import TeacherBackbone
+from training.network import Backbone, HairNetwork, Prediction
 
 logger = logging.getLogger(__name__)
 
-PEAK_LEARNING_RATE = 3e-3
-WEIGHT_DECAY = 0.08
+HEAD_LEARNING_RATE = 2e-3
+# Relative to each channel's magnitude: see ScaledConvolution.
+TEACHER_LEARNING_RATE = 1e-3
+STUDENT_LEARNING_RATE = 5e-3
+WEIGHT_DECAY = 0.05
+WARMUP_FRACTION = 0.04
 AVERAGING_INTERVAL = 10
-AVERAGING_DECAY = 0.97
-LOG_INTERVAL = 100
-SNAPSHOT_INTERVAL = 1000
-TEACHER_INPUT_SIZE = 160
-MASK_INPUT_SIZE = 224
-
-
-@dataclass(frozen=True)
-class Schedule:
-    """Warm-up and a constant learning rate on small inputs, then linear decay on larger ones."""
-
-    constant_steps: int
-    decay_steps: int
-    warmup_steps: int = 100
-
-    @property
-    def step_count(self) -> int:
-        return self.constant_steps + self.decay_steps
-
-    def get_learning_rate(self, step: int) -> float:
-        remaining_share = (self.step_count - step) / self.decay_steps
-        return PEAK_LEARNING_RATE * min((step + 1) / self.warmup_steps, 1, remaining_share)
-
-    def get_input_size(self, step: int) -> int:
-        if step < self.constant_steps:
-            return 128
-        return 160 if step < self.constant_steps + self.decay_steps / 2 else 192
+AVERAGING_DECAY = 0.98
+REPORT_COUNT = 4
+INFERENCE_BATCH_SIZE = 64
 
 
 @dataclass(frozen=True)
 class Trainer:
-    photos: Sequence[TrainingPhoto]
-    teacher_backbone: TeacherBackbone
-    seed: int
+    dataset: PhotoDataset
+    held_out_dataset: PhotoDataset
+    batch_size: int
 
-    def fit_teacher_heads(self, step_count: int) -> Heads:
-        sampler = BatchSampler(self.photos)
+    def label_masks(self, teacher: HairNetwork, step_count: int) -> None:
+        """Fit the heads on the frozen teacher, then predict the masks that nobody drew."""
+        teacher.backbone.requires_grad_(False)
+        optimizer = _create_optimizer([(_get_head_parameters(teacher), HEAD_LEARNING_RATE)])
+        self._fit_labels(teacher, optimizer, step_count)
+        masks = [prediction.mask_logits.sigmoid() for prediction in _predict(teacher, self.dataset)]
+        self.dataset.fill_missing_masks(torch.cat(masks))
 
-        def prepare_step(step: int) -> tuple[Batch, FeatureMaps]:
-            rng = np.random.default_rng([self.seed, 0, step])
-            batch = sampler.sample_batch(TEACHER_INPUT_SIZE, rng)
-            return batch, self.teacher_backbone.extract_features(batch.images)
-
-        heads = Heads(TeacherBackbone.channel_counts).to(memory_format=torch.channels_last)
-        optimizer = ScheduledOptimizer(heads, Schedule(0, step_count, warmup_steps=10))
-        for batch, feature_maps in _prefetch_steps(prepare_step, step_count):
-            optimizer.minimize(compute_label_loss(heads(feature_maps), batch))
-        return heads.eval().requires_grad_(False)
-
-    def label_masks(self, teacher_heads: Heads) -> None:
-        """Give each photo that has no drawn mask the teacher's."""
-        for photo in self.photos:
-            if photo.mask is None:
-                images = stack_images([photo.image.resize((MASK_INPUT_SIZE, MASK_INPUT_SIZE))])
-                logits = teacher_heads(self.teacher_backbone.extract_features(images)).mask_logits
-                mask = Image.fromarray((logits[0, 0].sigmoid() * 255).byte().numpy())
-                photo.mask = mask.resize((MASK_SIZE, MASK_SIZE))
-
-    def distill_student(self, teacher_heads: Heads, schedule: Schedule) -> Iterator[HairNetwork]:
-        """Train from random initialization, yielding snapshots of the weights' moving average."""
-        sampler = BatchSampler(self.photos)
-
-        def prepare_step(step: int) -> tuple[Batch, Prediction]:
-            rng = np.random.default_rng([self.seed, 1, step])
-            batch = sampler.sample_batch(schedule.get_input_size(step), rng)
-            return batch, teacher_heads(self.teacher_backbone.extract_features(batch.images))
-
-        torch.manual_seed(self.seed)
-        student, distillation_loss = HairNetwork(), DistillationLoss()
-        modules = nn.ModuleList([student, distillation_loss]).to(memory_format=torch.channels_last)
-        optimizer = ScheduledOptimizer(modules, schedule)
-        average = AveragedModel(
-            student, multi_avg_fn=get_ema_multi_avg_fn(AVERAGING_DECAY), use_buffers=True
+    def fine_tune_teacher(self, teacher: HairNetwork, step_count: int) -> None:
+        teacher.backbone.requires_grad_(True)
+        optimizer = _create_optimizer(
+            [
+                (_get_head_parameters(teacher), HEAD_LEARNING_RATE),
+                (list(teacher.backbone.parameters()), TEACHER_LEARNING_RATE),
+            ]
         )
-        for batch, teacher_prediction in _prefetch_steps(prepare_step, schedule.step_count):
+        self._fit_labels(teacher, optimizer, step_count)
+
+    def distill_student(self, teacher: HairNetwork, step_count: int) -> HairNetwork:
+        """Train a randomly initialized network and return the moving average of its weights."""
+        student = HairNetwork(Backbone(), Backbone.channel_counts)
+        distillation_loss = DistillationLoss()
+        trained_modules = nn.ModuleList([student, distillation_loss])
+        trained_modules.to(self.dataset.labels.device, memory_format=torch.channels_last)
+        average = AveragedModel(student, multi_avg_fn=get_ema_multi_avg_fn(AVERAGING_DECAY))
+        teacher.eval().requires_grad_(False)
+
+        @torch.compile(mode="reduce-overhead", disable=not self.dataset.labels.is_cuda)
+        def compute_loss(batch: Batch) -> Tensor:
             prediction = student(batch.images)
-            optimizer.minimize(
-                compute_label_loss(prediction, batch)
-                + distillation_loss(prediction, teacher_prediction, batch)
-            )
-            if optimizer.step % AVERAGING_INTERVAL == 0:
+            label_loss = compute_label_loss(prediction, batch, class_weight=0.5)
+            return label_loss + distillation_loss(prediction, teacher(batch.images), batch)
+
+        optimizer = _create_optimizer([(list(trained_modules.parameters()), STUDENT_LEARNING_RATE)])
+        for step in self._run_steps(student, optimizer, compute_loss, step_count):
+            if step % AVERAGING_INTERVAL == 0:
                 average.update_parameters(student)
-            if optimizer.step % SNAPSHOT_INTERVAL == 0 or optimizer.step == schedule.step_count:
-                yield average.module
+        return average.module
 
+    def _fit_labels(
+        self, network: HairNetwork, optimizer: torch.optim.Optimizer, step_count: int
+    ) -> None:
+        def compute_loss(batch: Batch) -> Tensor:
+            return compute_label_loss(network(batch.images), batch)
 
-class ScheduledOptimizer:
-    """AdamW that follows a Schedule. Biases and normalization scales do not decay."""
+        for _ in self._run_steps(network, optimizer, compute_loss, step_count):
+            pass
 
-    def __init__(self, module: nn.Module, schedule: Schedule) -> None:
-        weights = [value for value in module.parameters() if value.dim() > 1]
-        others = [value for value in module.parameters() if value.dim() == 1]
-        self.optimizer = torch.optim.AdamW(
-            [{"params": weights}, {"params": others, "weight_decay": 0}],
-            weight_decay=WEIGHT_DECAY,
-            betas=(0.9, 0.99),
-            fused=True,
+    def _run_steps(
+        self,
+        network: HairNetwork,
+        optimizer: torch.optim.Optimizer,
+        compute_loss: Callable[[Batch], Tensor],
+        step_count: int,
+    ) -> Iterator[int]:
+        """Optimize with warm-up and cosine decay, yielding the number of each finished step."""
+        scheduler = torch.optim.lr_scheduler.OneCycleLR(
+            optimizer,
+            [group["lr"] for group in optimizer.param_groups],
+            total_steps=step_count,
+            pct_start=WARMUP_FRACTION,
+            cycle_momentum=False,
         )
-        self.schedule = schedule
-        self.step = 0
+        device_type = self.dataset.labels.device.type
+        network.train()
+        for step in range(1, step_count + 1):
+            batch = sample_batch(self.dataset, self.batch_size)
+            with torch.autocast(device_type, torch.bfloat16, enabled=device_type == "cuda"):
+                loss = compute_loss(batch)
+            optimizer.zero_grad()
+            loss.backward()
+            optimizer.step()
+            scheduler.step()
+            yield step
+            if step % max(1, step_count // REPORT_COUNT) == 0:
+                self._log_progress(network, step, loss.item())
+                network.train()
 
-    def minimize(self, loss: torch.Tensor) -> None:
-        for group in self.optimizer.param_groups:
-            group["lr"] = self.schedule.get_learning_rate(self.step)
-        self.optimizer.zero_grad()
-        loss.backward()
-        self.optimizer.step()
-        self.step += 1
-        if self.step % LOG_INTERVAL == 0:
-            logger.info("Step %d: loss %.3f", self.step, loss.item())
+    def _log_progress(self, network: HairNetwork, step: int, loss: float) -> None:
+        logits = torch.cat([item.class_logits for item in _predict(network, self.held_out_dataset)])
+        labels = self.held_out_dataset.labels
+        family_logits, families = logits[labels < 4, :4], labels[labels < 4]
+        logger.info(
+            "step %d: loss %.3f, held-out family accuracy %.3f, cross-entropy %.3f",
+            step,
+            loss,
+            (family_logits.argmax(1) == families).float().mean(),
+            nn.functional.cross_entropy(family_logits, families),
+        )
 
 
-def _prefetch_steps(prepare_step: Callable[[int], Any], step_count: int) -> DataLoader:
-    """Run `prepare_step` for each step in a second process, while this one trains."""
-    return DataLoader(
-        range(step_count),
-        batch_size=None,
-        collate_fn=prepare_step,
-        num_workers=1,
-        prefetch_factor=8,
-        multiprocessing_context="fork",
+def _get_head_parameters(network: HairNetwork) -> list[nn.Parameter]:
+    return [value for name, value in network.named_parameters() if not name.startswith("backbone.")]
+
+
+def _create_optimizer(groups: list[tuple[list[nn.Parameter], float]]) -> torch.optim.Optimizer:
+    """Return AdamW for (parameters, learning rate) pairs, without decay on biases and scales."""
+    return torch.optim.AdamW(
+        [
+            {
+                "params": [value for value in parameters if (value.dim() > 1) == is_decayed],
+                "lr": learning_rate,
+                "weight_decay": WEIGHT_DECAY if is_decayed else 0,
+            }
+            for parameters, learning_rate in groups
+            for is_decayed in (True, False)
+        ],
+        betas=(0.9, 0.99),
+        fused=True,
     )
+
+
+@torch.no_grad()
+def _predict(network: HairNetwork, dataset: PhotoDataset) -> Iterator[Prediction]:
+    network.eval()
+    for canvases in dataset.wide_canvases.split(INFERENCE_BATCH_SIZE):
+        yield network(canvases[:, :3] / 255)

@@ -27,13 +27,14 @@ class Trial:
 
 
 def run_trial(analyzer: ScanAnalyzer, record: PhotoRecord) -> Trial:
-    photos = {"original": record.path.read_bytes()}
+    outcomes = {"original": _analyze(analyzer, record.path.read_bytes())}
     if record.label in FAMILY_LABELS and not record.subtype:
-        photos |= _create_variants(record)
-    return Trial(record, {name: _analyze(analyzer, photo) for name, photo in photos.items()})
+        for name, photo in _create_variants(record, outcomes["original"]).items():
+            outcomes[name] = _analyze(analyzer, photo)
+    return Trial(record, outcomes)
 
 
-def _create_variants(record: PhotoRecord) -> dict[str, bytes]:
+def _create_variants(record: PhotoRecord, original: Outcome) -> dict[str, bytes]:
     image = Image.open(record.path).convert("RGB")
     shake_angle = random.Random(record.path.name).uniform(0, math.pi)
     images = {
@@ -45,8 +46,11 @@ def _create_variants(record: PhotoRecord) -> dict[str, bytes]:
         mask = Image.open(record.mask_path).convert("L")
         images["lightened"] = variants.recolor_hair(image, mask, BLOND_GAMMAS)
         images["darkened"] = variants.recolor_hair(image, mask, DARK_GAMMAS)
-        if close_up := variants.crop_close_up(image, mask):
-            images["close_up"] = close_up
+    else:
+        region = original.hair_regions[0] if isinstance(original, ScanAnalysis) else ()
+        mask = variants.draw_region(region, image.size)
+    if close_up := variants.crop_close_up(image, mask):
+        images["close_up"] = close_up
     photos = {name: variants.encode_jpeg(variant) for name, variant in images.items()}
     return photos | {"recompressed": variants.encode_jpeg(image, quality=60)}
 

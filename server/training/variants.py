@@ -2,9 +2,12 @@
 
 import io
 import math
+import random
 
 import numpy as np
-from PIL import Image, ImageFilter
+from PIL import Image, ImageChops, ImageDraw, ImageFilter
+
+from tresswise.scans.analysis.interface import HairRegion
 
 CLOSE_UP_MIN_COVERAGE = 0.9
 SHAKE_STEP_COUNT = 25
@@ -21,6 +24,16 @@ def scale_image(image: Image.Image, factor: float) -> Image.Image:
     return image.resize(size, Image.Resampling.LANCZOS)
 
 
+def draw_region(region: HairRegion, size: tuple[int, int]) -> Image.Image:
+    """Return `region` as a mask, filled with the even-odd rule."""
+    mask = Image.new("1", size)
+    for polygon in region:
+        layer = Image.new("1", size)
+        ImageDraw.Draw(layer).polygon([(x * size[0], y * size[1]) for x, y in polygon], fill=1)
+        mask = ImageChops.logical_xor(mask, layer)
+    return mask.convert("L")
+
+
 def crop_close_up(image: Image.Image, mask: Image.Image) -> Image.Image | None:
     """Return the largest square of at least 96 pixels that is 90% hair, if there is one."""
     is_hair = np.asarray(mask) > 127
@@ -32,6 +45,12 @@ def crop_close_up(image: Image.Image, mask: Image.Image) -> Image.Image | None:
             top, left = map(int, np.unravel_index(counts.argmax(), counts.shape))
             return image.crop((left, top, left + side, top + side))
     return None
+
+
+def crop_random_square(image: Image.Image, rng: random.Random) -> Image.Image:
+    side = round(min(image.size) * rng.uniform(0.35, 0.65))
+    left, top = rng.randint(0, image.width - side), rng.randint(0, image.height - side)
+    return image.crop((left, top, left + side, top + side))
 
 
 def recolor_hair(image: Image.Image, mask: Image.Image, gammas: tuple[float, ...]) -> Image.Image:

@@ -71,9 +71,12 @@ class FamilyCalibration:
 
 @dataclass(frozen=True)
 class Calibration:
-    texture_weights: np.ndarray
-    """Logistic regression from texture features to the four curl families."""
+    class_weights: np.ndarray
+    """A row per hair feature, then the bias. Columns: families 1 to 4, styled and no hair."""
     families: dict[int, FamilyCalibration]
+
+    def compute_class_logits(self, hair_features: np.ndarray) -> np.ndarray:
+        return np.append(hair_features, 1) @ self.class_weights
 
 
 @functools.cache
@@ -88,4 +91,4 @@ def load_calibration(calibration_path: Path) -> Calibration:
         )
         for entry in document["families"]
     }
-    return Calibration(np.array(document["texture_weights"]), families)
+    return Calibration(np.array(document["class_weights"]), families)

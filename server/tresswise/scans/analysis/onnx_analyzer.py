@@ -22,13 +22,15 @@ class OnnxScanAnalyzer:
     def analyze(self, photos: Sequence[bytes]) -> ScanAnalysis:
         if not photos:
             raise ValueError("photos must hold at least one photo")
+        calibration = load_calibration(self.calibration_path)
+
+        def observe_or_reject(photo: bytes) -> Observation | ScanRejectedError:
+            try:
+                return observe_photo(photo, self.model_path, calibration)
+            except ScanRejectedError as error:
+                return error
+
         # Pillow and onnxruntime release the GIL, so the photos are analyzed in parallel.
         with ThreadPoolExecutor(len(photos)) as executor:
-            outcomes = list(executor.map(self._observe_or_reject, photos))
-        return combine_observations(outcomes, load_calibration(self.calibration_path))
-
-    def _observe_or_reject(self, photo: bytes) -> Observation | ScanRejectedError:
-        try:
-            return observe_photo(photo, self.model_path)
-        except ScanRejectedError as error:
-            return error
+            outcomes = list(executor.map(observe_or_reject, photos))
+        return combine_observations(outcomes, calibration.families)
