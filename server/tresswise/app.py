@@ -77,6 +77,7 @@ def register_features(app: Flask) -> None:
 def create_app(config: Mapping[str, Any], services: Services) -> Flask:
     app = Flask("tresswise", static_folder=None)
     app.config.update(config)
+    app.json.sort_keys = False  # type: ignore[attr-defined]
     app.extensions["services"] = services
 
     if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:

@@ -28,6 +28,10 @@ class ResponseSchema(RequestSchema):
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """Faster than marshmallow's accessor, which also resolves dotted paths and indexes."""
+        return obj.get(attr, default) if isinstance(obj, dict) else getattr(obj, attr, default)
+
 
 class Text(fields.String):
     """User-entered text: stripped of surrounding whitespace, bounded, and storable."""

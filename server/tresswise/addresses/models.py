@@ -26,3 +26,7 @@ class Address(IdMixin, UserOwnedMixin, CreatedAtMixin, Model):
         return PostalAddress(
             **{field.name: getattr(self, field.name) for field in fields(PostalAddress)}
         )
+
+    @property
+    def lines(self) -> list[str]:
+        return self.postal_address.lines

@@ -50,7 +50,6 @@ class PostalAddressSchema(ResponseSchema):
 
 class AddressSchema(PostalAddressSchema):
     id = fields.UUID()
-    lines = fields.List(fields.String(), attribute="postal_address.lines")
 
 
 class AddressListSchema(ResponseSchema):
