@@ -38,7 +38,7 @@ def test_environ():
     redis_url = urlsplit(os.environ.get("REDIS_URL", DEFAULTS["REDIS_URL"]))
     return {
         "DATABASE_URL": os.environ.get("TEST_DATABASE_URL", default_url),
-        "REDIS_URL": os.environ.get("TEST_REDIS_URL", redis_url._replace(path="/15").geturl()),
+        "REDIS_URL": os.environ.get("TEST_REDIS_URL", redis_url._replace(path="/14").geturl()),
         "SECRET_KEY": DEFAULTS["SECRET_KEY"],
     }
 
