@@ -83,9 +83,12 @@ class ReviewMixin:
 
 
 @sa.event.listens_for(sa.Engine, "connect")
-def _disable_jit(connection: DBAPIConnection, _record: object) -> None:
-    """PostgreSQL takes longer to compile a query over a large catalog than to run it."""
-    connection.cursor().execute("SET jit = off")
+def _configure_planner(connection: DBAPIConnection, _record: object) -> None:
+    cursor = connection.cursor()
+    # PostgreSQL takes longer to compile a query over a large catalog than to run it.
+    cursor.execute("SET jit = off")
+    # Match rows are narrow, so a large catalog gains from workers sooner than the default assumes.
+    cursor.execute("SET min_parallel_table_scan_size = '2MB'")
     connection.commit()
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import IngredientFactory, ProductFactory
 from tests.support.matching import create_coily_profile, get_match
+from tresswise.matching import queries
 
 
 @pytest.fixture(autouse=True)
@@ -42,6 +43,18 @@ def test_affected_product_is_flagged_in_the_catalog(client, linalool_exclusion):
 
 
 def test_affected_product_is_never_recommended(client, linalool_exclusion):
+    ProductFactory(name="Scented", label_text="Shea Butter, Linalool")
+    ProductFactory(name="Unscented", label_text="Aqua")
+
+    client.put("/exclusions", json=linalool_exclusion)
+
+    assert list_recommended_names(client) == ["Unscented"]
+
+
+def test_recommendation_is_found_when_every_first_candidate_is_excluded(
+    client, linalool_exclusion, monkeypatch
+):
+    monkeypatch.setattr(queries, "CANDIDATE_COUNT", 1)
     ProductFactory(name="Scented", label_text="Shea Butter, Linalool")
     ProductFactory(name="Unscented", label_text="Aqua")
 

@@ -16,6 +16,9 @@ from tresswise.products.models import ProductCategory, ProductIngredient
 
 columns = product_contributions.c
 
+# The best products of a category that are checked for excluded ingredients in a first attempt.
+CANDIDATE_COUNT = 300
+
 # A label with an unrecognized entry might hide an avoided ingredient.
 IS_JOURNEY_APPROVED = (columns.journey_avoid_count == 0) & columns.is_fully_recognized
 
@@ -72,6 +75,7 @@ def build_recommendation_query(context: MatchContext, is_journey_approved: bool)
             ~build_excluded_group_condition(context),
         )
         .order_by(*build_match_order(context))
+        .limit(sa.bindparam("candidate_count", type_=sa.Integer))
         .correlate(requested)
         .subquery()
     )
@@ -108,4 +112,10 @@ def find_recommended_product_ids(
         "omitted_ids": list(omitted_product_ids),
         "limit": limit,
     }
-    return list(db.session.scalars(query, parameters))
+    product_ids = db.session.scalars(
+        query, {**parameters, "candidate_count": CANDIDATE_COUNT}
+    ).all()
+    if context.excluded_ingredient_ids and len(product_ids) < limit * len(categories):
+        # A null limit sorts the whole category.
+        product_ids = db.session.scalars(query, {**parameters, "candidate_count": None}).all()
+    return list(product_ids)

@@ -1,5 +1,7 @@
 """One page of the catalog: best match first, or alphabetical without a hair profile."""
 
+import uuid
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import sqlalchemy as sa
@@ -33,7 +35,7 @@ class CatalogFilters:
 @dataclass(frozen=True)
 class CatalogPage:
     products: list[ProductSummary]
-    total_count: int
+    total_count: int | None
     next_page: int | None
     corrected_search: str | None
 
@@ -63,25 +65,28 @@ def count_products(query: sa.Select) -> int:
 def load_catalog_page(
     filters: CatalogFilters, context: MatchContext, *, page: int, page_size: int
 ) -> CatalogPage:
+    alphabetical_order = [columns.search_text, columns.product_id]
+    order = build_match_order(context) if context.has_profile else alphabetical_order
+
+    def list_page_ids(query: sa.Select) -> Sequence[uuid.UUID]:
+        """One ID beyond `page_size` shows that another page follows."""
+        page_query = query.order_by(*order).offset((page - 1) * page_size).limit(page_size + 1)
+        return db.session.scalars(page_query).all()
+
     filtered = sa.select(columns.product_id).where(*build_filter_conditions(filters, context))
     words = split_words(filters.search)[:MAX_QUERY_WORD_COUNT]
     query = filtered.where(*map(build_word_condition, words))
-    total_count = count_products(query)
+    product_ids = list_page_ids(query)
 
     corrected_search = None
-    if total_count == 0 and (corrected_words := [correct_word(word) for word in words]) != words:
+    if not product_ids and (corrected_words := [correct_word(word) for word in words]) != words:
         query = filtered.where(*map(build_word_condition, corrected_words))
-        total_count = count_products(query)
-        corrected_search = " ".join(corrected_words) if total_count else None
+        product_ids = list_page_ids(query)
+        corrected_search = " ".join(corrected_words) if product_ids else None
 
-    alphabetical_order = [columns.search_text, columns.product_id]
-    order = build_match_order(context) if context.has_profile else alphabetical_order
-    product_ids = db.session.scalars(
-        query.order_by(*order).offset((page - 1) * page_size).limit(page_size)
-    ).all()
     return CatalogPage(
-        products=summarize_products(product_ids, context),
-        total_count=total_count,
-        next_page=page + 1 if page * page_size < total_count else None,
+        products=summarize_products(product_ids[:page_size], context),
+        total_count=count_products(query) if page == 1 else None,
+        next_page=page + 1 if len(product_ids) > page_size else None,
         corrected_search=corrected_search,
     )

@@ -69,7 +69,9 @@ class ProductSchema(LabelAnalysisSchema, ProductSummarySchema):
 
 class CatalogPageSchema(ResponseSchema):
     products = fields.List(fields.Nested(ProductSummarySchema))
-    total_count = fields.Integer()
+    total_count = fields.Integer(
+        allow_none=True, metadata={"description": "Counted for the first page only."}
+    )
     next_page = fields.Integer(allow_none=True)
     corrected_search = fields.String(
         allow_none=True, metadata={"description": "The spelling that was searched instead."}
