@@ -44,3 +44,11 @@ def test_two_ingredients_of_a_class_give_one_reason(client, user):
     assert [reason["text"] for reason in match["positiveReasons"]] == [
         "Cetyl alcohol adds slip and softness, which suits coily hair."
     ]
+
+
+def test_undamaged_coily_hair_with_medium_strands_prefers_a_rich_conditioner(client, user):
+    HairProfileFactory(user_id=user.id, curl_pattern="4B", thickness="medium", damage="none")
+
+    rich, light = get_match(client, RICH_CONDITIONER), get_match(client, LIGHT_CONDITIONER)
+
+    assert rich["score"] > light["score"]
